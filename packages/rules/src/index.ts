@@ -1,0 +1,17 @@
+export * from './accounts';
+export * from './applications';
+export * from './calendar';
+export * from './contact';
+export * from './credit-limit';
+export * from './documents';
+export * from './eligibility';
+export * from './loan-schedule';
+export * from './money';
+export * from './names';
+export * from './payment-ref';
+export * from './quote';
+export * from './replay';
+export * from './text';
+export type { Allocation } from './loan-account';
+export { INSTALLMENT_STATUSES, isUnsettled, LOAN_STATUSES } from './loan-state';
+export type { InstallmentState, InstallmentStatus, LoanState, LoanStatus } from './loan-state';
