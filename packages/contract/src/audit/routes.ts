@@ -1,0 +1,43 @@
+import type { RouteTable } from '../common/route';
+
+export const AUDIT_ACTIONS = [
+  'application_submitted',
+  'application_opened',
+  'application_approved',
+  'application_declined',
+  'retake_requested',
+  'photo_retaken',
+  'photo_viewed',
+  'offer_accepted',
+  'offer_declined',
+  'payout_claimed',
+  'payout_taken_over',
+  'payout_released',
+  'disbursement_recorded',
+  'disbursement_undone',
+  'loan_cancelled',
+  'payment_recorded',
+  'payment_imported',
+  'entry_reversed',
+  'late_fees_waived',
+  'refund_recorded',
+  'statement_imported',
+  'receipt_assigned',
+  'receipt_dismissed',
+  'notice_dismissed',
+  'contact_logged',
+  'ticket_replied',
+  'ticket_closed',
+  'holiday_saved',
+  'holiday_deleted',
+  'export_downloaded',
+  'figures_rebuilt',
+  'staff_added',
+  'staff_disabled',
+  'staff_enabled',
+  'authenticator_reset',
+  'account_deleted',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export const auditRoutes = {} as const satisfies RouteTable;

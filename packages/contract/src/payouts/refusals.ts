@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../common/refusals';
+
+export const payoutRefusals = {} satisfies RefusalTable;

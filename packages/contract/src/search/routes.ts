@@ -1,0 +1,3 @@
+import type { RouteTable } from '../common/route';
+
+export const searchRoutes = {} as const satisfies RouteTable;
