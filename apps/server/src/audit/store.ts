@@ -1,0 +1,5 @@
+import type { AuditRecord } from './tables';
+
+export interface AuditStore {
+  insertEvents(events: readonly AuditRecord[]): Promise<void>;
+}

@@ -1,0 +1,33 @@
+import type { AuditAction } from '@ponleu/contract';
+import { isNotNull } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineInstant } from '../platform/database/columns';
+
+/** The facts that the audit trail shows beside an action. */
+export interface AuditDetails {
+  amountCents?: number;
+  bankTxnId?: string;
+  /** Typed by the officer. */
+  reason?: string;
+  [name: string]: string | number | null | undefined;
+}
+
+/** Append-only. It has no foreign keys, which would lock the officer's row on every payment. */
+export const auditEvents = pgTable(
+  'audit_events',
+  {
+    id: uuid('id').primaryKey(),
+    at: defineInstant('at').notNull(),
+    /** Null for the command line and the worker. */
+    actorId: uuid('actor_id'),
+    action: text('action').$type<AuditAction>().notNull(),
+    borrowerId: uuid('borrower_id'),
+    /** Also set on the events of the application's loan, so both show one trail. */
+    applicationId: uuid('application_id'),
+    details: jsonb('details').$type<AuditDetails>().notNull(),
+  },
+  (table) => [
+    index().on(table.applicationId, table.at, table.id).where(isNotNull(table.applicationId)),
+  ],
+);
+export type AuditRecord = typeof auditEvents.$inferSelect;

@@ -1,0 +1,23 @@
+import type { Router } from '../platform/http/router';
+import { cancelLoan } from './cancel-loan';
+import { getLoan, getLoanByPaymentRef, listLoans } from './read-loans';
+import { recordDisbursement } from './record-disbursement';
+import { recordPayment } from './record-payment';
+import { recordRefund } from './record-refund';
+import { reverseAdjustment, reversePayment } from './reverse-entry';
+import { undoDisbursement } from './undo-disbursement';
+import { waiveLateFees } from './waive-late-fees';
+
+export function registerLoanRoutes(router: Router): void {
+  router.addHandler('listLoans', listLoans);
+  router.addHandler('getLoan', getLoan);
+  router.addHandler('getLoanByPaymentRef', getLoanByPaymentRef);
+  router.addCommand('recordDisbursement', recordDisbursement);
+  router.addCommand('undoDisbursement', undoDisbursement);
+  router.addCommand('cancelLoan', cancelLoan);
+  router.addCommand('recordPayment', recordPayment);
+  router.addCommand('reversePayment', reversePayment);
+  router.addCommand('reverseAdjustment', reverseAdjustment);
+  router.addCommand('waiveLateFees', waiveLateFees);
+  router.addCommand('recordRefund', recordRefund);
+}

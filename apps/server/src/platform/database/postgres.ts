@@ -1,0 +1,91 @@
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { Pool, type PoolClient } from 'pg';
+import { createPostgresStores } from '../../postgres-stores';
+import type { Database, Stores } from '../../stores';
+import { ConnectionError, isConflictError } from './errors';
+import type { Connection } from './sql';
+
+const MAX_TRANSACTION_ATTEMPTS = 5;
+const CONNECT_TIMEOUT_MS = 5_000;
+
+export interface PostgresOptions {
+  url: string;
+  poolSize?: number;
+  /** Called when a connection breaks. The pool replaces it. */
+  onConnectionError: (error: Error) => void;
+}
+
+export function createPostgresDatabase({
+  url,
+  poolSize,
+  onConnectionError,
+}: PostgresOptions): Database {
+  // With `pipeline`, statements that are started together share one round trip.
+  const pool = new Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+  });
+  pool.on('error', onConnectionError);
+  const poolConnection = drizzle(pool);
+  // Stores build their prepared statements when they are created, so each client keeps its own.
+  const bindings = new WeakMap<PoolClient, { connection: Connection; stores: Stores }>();
+
+  function getBinding(client: PoolClient): { connection: Connection; stores: Stores } {
+    let binding = bindings.get(client);
+    if (!binding) {
+      const connection = drizzle(client);
+      binding = { connection, stores: createPostgresStores(connection) };
+      bindings.set(client, binding);
+    }
+    return binding;
+  }
+
+  async function runOnce<Result>(
+    beginStatement: string,
+    work: (stores: Stores) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new ConnectionError('Could not connect to PostgreSQL', { cause });
+    });
+    // The pool listens only on idle clients, and an 'error' event without a listener is fatal.
+    client.on('error', onConnectionError);
+    const { connection, stores } = getBinding(client);
+    let isBroken = false;
+    try {
+      await connection.execute(sql.raw(beginStatement));
+      const result = await work(stores);
+      const { command } = await connection.execute(sql`commit`);
+      // COMMIT of an aborted transaction succeeds with the tag ROLLBACK.
+      if (command !== 'COMMIT') throw new Error(`Transaction was aborted: command=${command}`);
+      return result;
+    } catch (error) {
+      await connection.execute(sql`rollback`).catch(() => (isBroken = true));
+      throw error;
+    } finally {
+      client.off('error', onConnectionError);
+      client.release(isBroken);
+    }
+  }
+
+  return {
+    stores: createPostgresStores(poolConnection),
+    async runTransaction(work) {
+      for (let attempt = 1; ; attempt += 1) {
+        try {
+          return await runOnce('begin', work);
+        } catch (error) {
+          if (attempt === MAX_TRANSACTION_ATTEMPTS || !isConflictError(error)) throw error;
+        }
+      }
+    },
+    readSnapshot: (work) => runOnce('begin isolation level repeatable read read only', work),
+    async checkConnection() {
+      await poolConnection.execute(sql`select 1`);
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,40 @@
+import { registerApplicationRoutes } from './applications/routes';
+import { registerAuditRoutes } from './audit/routes';
+import { registerAuthRoutes } from './auth/routes';
+import { registerBookRoutes } from './books/routes';
+import { registerBorrowerRoutes } from './borrowers/routes';
+import { registerCollectionRoutes } from './collections/routes';
+import { registerDocumentRoutes } from './documents/routes';
+import { registerHolidayRoutes } from './holidays/routes';
+import { registerHomeRoutes } from './home/routes';
+import { registerLoanRoutes } from './loans/routes';
+import { registerMessageRoutes } from './messages/routes';
+import { registerNoticeRoutes } from './notices/routes';
+import { registerOperationRoutes } from './operations/routes';
+import { registerPayoutRoutes } from './payouts/routes';
+import { registerReviewRoutes } from './review/routes';
+import { registerSearchRoutes } from './search/routes';
+import { registerStatementRoutes } from './statements/routes';
+import { registerSupportRoutes } from './support/routes';
+import type { Router } from './platform/http/router';
+
+export function registerRoutes(router: Router): void {
+  registerAuthRoutes(router);
+  registerBorrowerRoutes(router);
+  registerDocumentRoutes(router);
+  registerApplicationRoutes(router);
+  registerReviewRoutes(router);
+  registerHolidayRoutes(router);
+  registerPayoutRoutes(router);
+  registerSearchRoutes(router);
+  registerAuditRoutes(router);
+  registerHomeRoutes(router);
+  registerLoanRoutes(router);
+  registerNoticeRoutes(router);
+  registerMessageRoutes(router);
+  registerSupportRoutes(router);
+  registerCollectionRoutes(router);
+  registerStatementRoutes(router);
+  registerBookRoutes(router);
+  registerOperationRoutes(router);
+}

@@ -1,0 +1,6 @@
+import type { Connection } from '../platform/database/sql';
+import type { SupportStore } from './store';
+
+export function createSupportStore(connection: Connection): SupportStore {
+  return {};
+}
