@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
+import type { PagedQuery } from '@/hooks/use-paged-query';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { Button } from './button';
+import { EmptyState, type EmptyStateProps } from './empty-state';
+import { Header, type HeaderProps } from './header';
+import { PageColumn } from './page-column';
+import { QueryFallback, StaleNotice } from './query-view';
+import { ScreenFrame } from './screen-frame';
+
+export interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Return a memoized component, so that scrolling and polling redraw only changed rows. */
+  renderItem: (item: Item) => ReactNode;
+  getKey: (item: Item) => string;
+  empty: EmptyStateProps;
+  header?: HeaderProps;
+  /** Shown between the header and the rows. */
+  children?: ReactNode;
+  isFullWidth?: boolean;
+}
+
+/** A virtualized list with its loading, empty, error and offline states. It pages as it scrolls. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey,
+  empty,
+  header,
+  children,
+  isFullWidth,
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const loadNextPage = (): void => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+  return (
+    <FlatList
+      {...refreshProps}
+      tabIndex={0}
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <PageColumn isFullWidth={isFullWidth} style={styles.row}>
+          {renderItem(item)}
+        </PageColumn>
+      )}
+      onEndReached={loadNextPage}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          {header && <Header {...header} />}
+          <PageColumn
+            isFullWidth={isFullWidth}
+            style={[styles.top, Boolean(children) && styles.topWithContent]}
+          >
+            <StaleNotice query={query} />
+            {children}
+          </PageColumn>
+        </>
+      }
+      ListEmptyComponent={query.data ? <EmptyState {...empty} /> : <QueryFallback query={query} />}
+      ListFooterComponent={
+        <PageColumn style={styles.bottom}>
+          {query.hasNextPage && (
+            <Button
+              variant="text"
+              label={t('common.loadMore')}
+              onPress={loadNextPage}
+              isPending={query.isFetchingNextPage}
+              needsConnection
+            />
+          )}
+        </PageColumn>
+      }
+    />
+  );
+}
+
+export function ListScreen<Item>({
+  footer,
+  ...list
+}: PagedListProps<Item> & { header: HeaderProps; footer?: ReactNode }): ReactNode {
+  return (
+    <ScreenFrame footer={footer}>
+      <PagedList {...list} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingTop: spacing.sm },
+  topWithContent: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  row: { paddingTop: spacing.sm },
+  bottom: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/**
+ * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted. A tap outside does
+ * not close it, because that would discard typed text.
+ */
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.md }]}
+      >
+        <View style={[styles.panel, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.titleBar}>
+            <Text variant="section" color="onDark" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} isOnDark />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  dialog: { width: 540, marginBottom: spacing.md, borderRadius: radii.sheet },
+  titleBar: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.gold,
+    backgroundColor: colors.navy,
+  },
+  content: { gap: spacing.md, padding: spacing.gutter },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

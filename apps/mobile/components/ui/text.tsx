@@ -1,0 +1,50 @@
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { colors, tones } from '@/constants/theme';
+import { getTextStyle, type TextVariant } from '@/constants/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof typeof colorStyles;
+  align?: keyof typeof alignStyles;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'default',
+  align = 'left',
+  style,
+  children,
+  ...props
+}: TextProps): ReactNode {
+  const text = Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  return (
+    <NativeText
+      {...props}
+      style={[getTextStyle(variant, text), colorStyles[color], alignStyles[align], style]}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+const colorStyles = StyleSheet.create({
+  default: { color: colors.text },
+  muted: { color: colors.textMuted },
+  navy: { color: colors.navy },
+  onDark: { color: colors.onDark },
+  onDarkMuted: { color: colors.onDarkMuted },
+  goldOnDark: { color: colors.gold },
+  success: { color: tones.success.text },
+  warning: { color: tones.warning.text },
+  danger: { color: tones.danger.text },
+});
+
+// Without flexShrink, text in a row overflows on a phone, although it wraps in a browser.
+const alignStyles = StyleSheet.create({
+  left: { flexShrink: 1 },
+  center: { flexShrink: 1, textAlign: 'center' },
+  right: { flexShrink: 1, textAlign: 'right' },
+});
