@@ -1,0 +1,1 @@
+export { checkPostgresServer as setup } from '../../dev/postgres-server';
