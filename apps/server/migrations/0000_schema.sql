@@ -72,6 +72,17 @@ CREATE TABLE "documents" (
 	"replaced_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "file_erasures" (
+	"storage_path" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "upload_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"date" date NOT NULL,
+	"upload_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "holidays" (
 	"date" date PRIMARY KEY NOT NULL,
 	"name" text NOT NULL
@@ -182,6 +193,7 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOR
 ALTER TABLE "applications" ADD CONSTRAINT "applications_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_counters" ADD CONSTRAINT "upload_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loan_entries" ADD CONSTRAINT "loan_entries_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -196,6 +208,7 @@ CREATE INDEX "audit_events_application_id_at_id_index" ON "audit_events" USING b
 CREATE INDEX "journal_entries_loan_id_index" ON "journal_entries" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "journal_entries_posted_at_id_index" ON "journal_entries" USING btree ("posted_at","id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "file_erasures_due_at_index" ON "file_erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "bank_transactions_receipts_index" ON "bank_transactions" USING btree ("status","recorded_at","id") WHERE "bank_transactions"."loan_id" is null;--> statement-breakpoint
 CREATE INDEX "loan_entries_loan_id_index" ON "loan_entries" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "loan_entries_recorded_at_id_index" ON "loan_entries" USING btree ("recorded_at","id");--> statement-breakpoint

@@ -1,3 +1,7 @@
 import type { Router } from '../platform/http/router';
+import { getProfile, saveProfile } from './profile';
 
-export function registerBorrowerRoutes(router: Router): void {}
+export function registerBorrowerRoutes(router: Router): void {
+  router.addHandler('getProfile', getProfile);
+  router.addCommand('saveProfile', saveProfile);
+}

@@ -12,6 +12,9 @@ import { dateSchema, decimalSchema, idSchema } from '../common/schemas';
 export const KYC_STATUSES = ['incomplete', 'submitted', 'verified', 'rejected'] as const;
 export type KycStatus = (typeof KYC_STATUSES)[number];
 
+export const KYC_LOCK_REASONS = ['application_open', 'awaiting_disbursement'] as const;
+export type KycLockReason = (typeof KYC_LOCK_REASONS)[number];
+
 export const profileBody = z.object({
   fullName: nameField,
   dob: dateField,
@@ -38,6 +41,8 @@ export const profileSchema = z
     phoneOwnDeclared: z.boolean(),
     creditLimitUsd: z.int(),
     kycStatus: z.enum(KYC_STATUSES),
+    /** Why the profile and photos cannot be changed. Null while they can. */
+    lockReason: z.enum(KYC_LOCK_REASONS).nullable(),
   })
   .meta({ id: 'Profile' });
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,5 +1,6 @@
-import { DOCUMENT_KINDS } from '@ponleu/rules';
+import { DOCUMENT_KINDS, getMonthStart, IDENTITY_DOCUMENT_KINDS } from '@ponleu/rules';
 import { z } from 'zod';
+import { dateField } from '../common/fields';
 import type { RouteTable } from '../common/route';
 import {
   createPageSchema,
@@ -9,6 +10,20 @@ import {
   pageQuery,
   timestampSchema,
 } from '../common/schemas';
+
+export const MAX_PHOTO_MEGABYTES = 8;
+export const MAX_PHOTO_MEGAPIXELS = 40;
+
+/** The text parts of an upload. Any date stands for its month, and only a statement has one. */
+export const documentSlotFields = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.enum(IDENTITY_DOCUMENT_KINDS) }),
+    z.object({ kind: z.literal('statement'), monthCovered: dateField }),
+  ])
+  .transform((fields) => ({
+    kind: fields.kind,
+    monthCovered: fields.kind === 'statement' ? getMonthStart(fields.monthCovered) : null,
+  }));
 
 export const documentSlotSchema = z.object({
   kind: z.enum(DOCUMENT_KINDS),
