@@ -1,3 +1,10 @@
+CREATE TABLE "agreements" (
+	"application_id" uuid PRIMARY KEY NOT NULL,
+	"language" text NOT NULL,
+	"text" text NOT NULL,
+	"sha256" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -30,6 +37,45 @@ CREATE TABLE "audit_events" (
 	"borrower_id" uuid,
 	"application_id" uuid,
 	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "authenticators" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"used_steps" integer[] NOT NULL,
+	"failure_count" integer NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "phone_challenges" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"code_expires_at" timestamp (3) with time zone,
+	"send_times_ms" bigint[] NOT NULL,
+	"failure_count" integer NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"parent_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"second_factor_at" timestamp (3) with time zone,
+	"last_used_token_hash" text
 );
 --> statement-breakpoint
 CREATE TABLE "journal_entries" (
@@ -166,7 +212,13 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
 	"sms_due_at" timestamp (3) with time zone,
-	"sms_attempt_count" smallint NOT NULL
+	"sms_retry_at" timestamp (3) with time zone,
+	"sms_attempt_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "nightly_runs" (
+	"date" date PRIMARY KEY NOT NULL,
+	"finished_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -176,6 +228,15 @@ CREATE TABLE "idempotency_keys" (
 	"reply_json" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "support_tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"replies" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -189,8 +250,12 @@ CREATE TABLE "users" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authenticators" ADD CONSTRAINT "authenticators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_counters" ADD CONSTRAINT "upload_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -198,6 +263,7 @@ ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOR
 ALTER TABLE "loan_entries" ADD CONSTRAINT "loan_entries_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_open_index" ON "applications" USING btree ("user_id") WHERE "applications"."status" in ('submitted', 'under_review', 'approved');--> statement-breakpoint
 CREATE INDEX "applications_queue_index" ON "applications" USING btree ("submitted_at","id") WHERE "applications"."status" in ('submitted', 'under_review');--> statement-breakpoint
 CREATE INDEX "applications_user_id_submitted_at_id_index" ON "applications" USING btree ("user_id","submitted_at","id");--> statement-breakpoint
@@ -205,6 +271,8 @@ CREATE INDEX "applications_id_number_index" ON "applications" USING btree ("id_n
 CREATE INDEX "applications_aba_account_no_index" ON "applications" USING btree ("aba_account_no");--> statement-breakpoint
 CREATE INDEX "applications_decided_at_index" ON "applications" USING btree ("decided_at");--> statement-breakpoint
 CREATE INDEX "audit_events_application_id_at_id_index" ON "audit_events" USING btree ("application_id","at","id") WHERE "audit_events"."application_id" is not null;--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "journal_entries_loan_id_index" ON "journal_entries" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "journal_entries_posted_at_id_index" ON "journal_entries" USING btree ("posted_at","id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
@@ -221,4 +289,6 @@ CREATE INDEX "loans_refund_due_index" ON "loans" USING btree ("signed_at","id") 
 CREATE INDEX "messages_user_id_created_at_id_index" ON "messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "messages_sms_due_at_index" ON "messages" USING btree ("sms_due_at") WHERE "messages"."sms_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "support_tickets_user_id_created_at_id_index" ON "support_tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "support_tickets_status_created_at_id_index" ON "support_tickets" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_live_phone_index" ON "users" USING btree ("phone") WHERE "users"."deleted_at" is null;

@@ -13,6 +13,9 @@ CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON journal_entrie
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 --> statement-breakpoint
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON agreements
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
 -- Provisional: the government decrees each year's list, and officers edit this table.
 INSERT INTO holidays (date, name) VALUES
   ('2027-01-01', 'ទិវាចូលឆ្នាំសកល / New Year'),

@@ -1,4 +1,4 @@
-import type { DeclineReason } from '@ponleu/contract';
+import type { DeclineReason, Language } from '@ponleu/contract';
 import type { ApplicationStatus, DocumentSlot, Pricing, TermMonths } from '@ponleu/rules';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -44,3 +44,14 @@ export const applications = pgTable(
   ],
 );
 export type ApplicationRecord = typeof applications.$inferSelect;
+
+/** The exact text that the borrower signed. Append-only. The signature is on the loan. */
+export const agreements = pgTable('agreements', {
+  applicationId: uuid('application_id')
+    .primaryKey()
+    .references(() => applications.id),
+  language: text('language').$type<Language>().notNull(),
+  text: text('text').notNull(),
+  sha256: text('sha256').notNull(),
+});
+export type AgreementRecord = typeof agreements.$inferSelect;

@@ -4,7 +4,13 @@ import type { RouteTable } from '../common/route';
 import { idParams } from '../common/schemas';
 import { documentSlotSchema } from '../documents/routes';
 import { loanSchema } from '../loans/schemas';
-import { applicationSchema, DECLINE_REASONS } from './schemas';
+import {
+  agreementSchema,
+  applicationSchema,
+  DECLINE_REASONS,
+  sha256Schema,
+  signedAgreementSchema,
+} from './schemas';
 
 export * from './schemas';
 
@@ -55,10 +61,31 @@ export const applicationRoutes = {
   acceptOffer: {
     method: 'POST',
     path: '/applications/:id/accept',
-    summary: 'Sign the offer',
+    summary: "Sign the offer's agreement, in the language of Accept-Language",
     access: ['borrower'],
     params: idParams,
-    body: z.object({ signedName: nameField }),
+    body: z.object({
+      signedName: nameField,
+      agreementSha256: sha256Schema
+        .optional()
+        .describe('The hash of the agreement that was shown. A differing one is refused'),
+    }),
     reply: loanSchema,
+  },
+  getOfferAgreement: {
+    method: 'GET',
+    path: '/applications/:id/agreement',
+    summary: 'Read the agreement of an open offer, in the language of Accept-Language',
+    access: ['borrower'],
+    params: idParams,
+    reply: agreementSchema,
+  },
+  getLoanAgreement: {
+    method: 'GET',
+    path: '/loans/:id/agreement',
+    summary: 'Read the agreement exactly as it was signed',
+    access: ['borrower', 'officer'],
+    params: idParams,
+    reply: signedAgreementSchema,
   },
 } as const satisfies RouteTable;

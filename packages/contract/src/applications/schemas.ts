@@ -1,5 +1,6 @@
 import { APPLICATION_STATUSES, TERM_MONTHS } from '@ponleu/rules';
 import { z } from 'zod';
+import { LANGUAGES } from '../common/language';
 import { decimalSchema, idSchema, timestampSchema } from '../common/schemas';
 import { documentSlotSchema } from '../documents/routes';
 import { costSchema } from '../loans/schemas';
@@ -42,3 +43,21 @@ export const applicationSchema = z
   })
   .meta({ id: 'Application' });
 export type Application = z.infer<typeof applicationSchema>;
+
+export const sha256Schema = z.hash('sha256').toLowerCase();
+
+export const agreementSchema = z
+  .object({
+    language: z.enum(LANGUAGES),
+    text: z
+      .string()
+      .describe('Blank lines separate sections. The first line of each is its heading'),
+    sha256: sha256Schema.describe("The hex digest of the text's UTF-8 bytes"),
+  })
+  .meta({ id: 'Agreement' });
+export type Agreement = z.infer<typeof agreementSchema>;
+
+export const signedAgreementSchema = agreementSchema
+  .extend({ signedName: z.string(), signedAt: timestampSchema, paymentRef: z.string() })
+  .meta({ id: 'SignedAgreement' });
+export type SignedAgreement = z.infer<typeof signedAgreementSchema>;
