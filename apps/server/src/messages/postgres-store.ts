@@ -1,7 +1,63 @@
-import { prepareBulkInsert, type Connection } from '../platform/database/sql';
+import { and, eq, isNull, lte, min, or, sql } from 'drizzle-orm';
+import { buildKeyset } from '../platform/database/keyset';
+import { prepareBulkInsert, prepareBulkUpdate, type Connection } from '../platform/database/sql';
 import type { MessageStore } from './store';
 import { messages } from './tables';
 
 export function createMessageStore(connection: Connection): MessageStore {
-  return { insertMessages: prepareBulkInsert(connection, messages) };
+  const isUnread = isNull(messages.readAt);
+  return {
+    insertMessages: prepareBulkInsert(connection, messages),
+    async findMessage(id) {
+      const [message] = await connection.select().from(messages).where(eq(messages.id, id));
+      return message;
+    },
+    listMessages(userId, page) {
+      const keyset = buildKeyset(page, 'desc', messages.createdAt, messages.id);
+      return connection
+        .select()
+        .from(messages)
+        .where(and(eq(messages.userId, userId), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(page.limit);
+    },
+    countUnread: (userId) =>
+      connection.$count(messages, and(eq(messages.userId, userId), isUnread)),
+    async markRead(id, readAt) {
+      await connection
+        .update(messages)
+        .set({ readAt })
+        .where(and(eq(messages.id, id), isUnread));
+    },
+    async markReadThrough({ id, userId, createdAt }, readAt) {
+      const isNotNewer = sql`(${messages.createdAt}, ${messages.id}) <= (${createdAt.toISOString()}, ${id})`;
+      await connection
+        .update(messages)
+        .set({ readAt })
+        .where(and(eq(messages.userId, userId), isNotNewer, isUnread));
+    },
+
+    lockDueSms: (now, limit) =>
+      connection
+        .select()
+        .from(messages)
+        .where(
+          and(
+            lte(messages.smsDueAt, now),
+            or(isNull(messages.smsRetryAt), lte(messages.smsRetryAt, now)),
+          ),
+        )
+        .orderBy(messages.smsDueAt)
+        .limit(limit)
+        .for('no key update', { skipLocked: true }),
+    updateSmsStates: prepareBulkUpdate(connection, messages, {
+      statementName: 'update_sms_states',
+      keyNames: ['id'],
+      columnNames: ['smsDueAt', 'smsRetryAt', 'smsAttemptCount'],
+    }),
+    async findOldestSmsDueAt() {
+      const [row] = await connection.select({ dueAt: min(messages.smsDueAt) }).from(messages);
+      return row?.dueAt ?? null;
+    },
+  };
 }

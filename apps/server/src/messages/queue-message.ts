@@ -17,6 +17,7 @@ export function createMessageRecord(
     createdAt: now,
     readAt: null,
     smsDueAt: getNextContactTime(now),
+    smsRetryAt: null,
     smsAttemptCount: 0,
   };
 }

@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, jsonb, pgTable, smallint, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 import type { MessageContent } from './message-content';
 
@@ -14,9 +14,11 @@ export const messages = pgTable(
     content: jsonb('content').$type<MessageContent>().notNull(),
     createdAt: defineInstant('created_at').notNull(),
     readAt: defineInstant('read_at'),
-    /** The time of the next attempt. Null once the SMS is sent or dropped. */
+    /** When the SMS first became due. Null once it is sent or dropped. */
     smsDueAt: defineInstant('sms_due_at'),
-    smsAttemptCount: smallint('sms_attempt_count').notNull(),
+    /** The end of a worker's lease, or of the backoff after a failed attempt. */
+    smsRetryAt: defineInstant('sms_retry_at'),
+    smsAttemptCount: integer('sms_attempt_count').notNull(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),

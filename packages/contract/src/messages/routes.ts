@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { RouteTable } from '../common/route';
-import { idSchema, timestampSchema } from '../common/schemas';
+import {
+  createPageSchema,
+  idParams,
+  idSchema,
+  pageQuery,
+  timestampSchema,
+} from '../common/schemas';
+
+export * from './fixed-texts';
 
 export const MESSAGE_KINDS = [
   'application_approved',
@@ -34,4 +42,31 @@ export const messageSchema = z
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageRoutes = {} as const satisfies RouteTable;
+const unreadCountReply = z.object({ unreadCount: z.int() });
+
+export const messageRoutes = {
+  listMessages: {
+    method: 'GET',
+    path: '/messages',
+    summary: "List the borrower's inbox, newest first",
+    access: ['borrower'],
+    query: pageQuery,
+    reply: createPageSchema(messageSchema),
+  },
+  markMessageRead: {
+    method: 'POST',
+    path: '/messages/:id/read',
+    summary: 'Mark one message as read',
+    access: ['borrower'],
+    params: idParams,
+    reply: unreadCountReply,
+  },
+  markMessagesReadThrough: {
+    method: 'POST',
+    path: '/messages/:id/read-through',
+    summary: 'Mark a message and all older ones as read. Newer ones stay unread',
+    access: ['borrower'],
+    params: idParams,
+    reply: unreadCountReply,
+  },
+} as const satisfies RouteTable;
