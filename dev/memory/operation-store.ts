@@ -1,6 +1,14 @@
 import type { OperationStore } from '@ponleu/server/operations/store';
+import { nightlyRuns } from '@ponleu/server/operations/tables';
 import type { MemoryTables } from './memory-tables';
 
 export function createOperationStore(tables: MemoryTables): OperationStore {
-  return {};
+  return {
+    findLatestNightlyRun: async () =>
+      tables.selectRows(nightlyRuns).sort((a, b) => b.date.localeCompare(a.date))[0],
+    async saveNightlyRun(run) {
+      tables.deleteRows(nightlyRuns, ({ date }) => date === run.date);
+      tables.insertRows(nightlyRuns, [run]);
+    },
+  };
 }

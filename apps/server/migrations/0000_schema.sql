@@ -230,6 +230,13 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "name_keys" (
+	"key" text COLLATE "C" NOT NULL,
+	"user_id" uuid NOT NULL,
+	"previous_key" text COLLATE "C" NOT NULL,
+	CONSTRAINT "name_keys_key_user_id_pk" PRIMARY KEY("key","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "support_tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -263,6 +270,7 @@ ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOR
 ALTER TABLE "loan_entries" ADD CONSTRAINT "loan_entries_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "name_keys" ADD CONSTRAINT "name_keys_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_open_index" ON "applications" USING btree ("user_id") WHERE "applications"."status" in ('submitted', 'under_review', 'approved');--> statement-breakpoint
 CREATE INDEX "applications_queue_index" ON "applications" USING btree ("submitted_at","id") WHERE "applications"."status" in ('submitted', 'under_review');--> statement-breakpoint
@@ -289,6 +297,8 @@ CREATE INDEX "loans_refund_due_index" ON "loans" USING btree ("signed_at","id") 
 CREATE INDEX "messages_user_id_created_at_id_index" ON "messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "messages_sms_due_at_index" ON "messages" USING btree ("sms_due_at") WHERE "messages"."sms_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "name_keys_user_id_index" ON "name_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "support_tickets_user_id_created_at_id_index" ON "support_tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_status_created_at_id_index" ON "support_tickets" USING btree ("status","created_at","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "users_live_phone_index" ON "users" USING btree ("phone") WHERE "users"."deleted_at" is null;
+CREATE UNIQUE INDEX "users_live_phone_index" ON "users" USING btree ("phone") WHERE "users"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "users_phone_index" ON "users" USING btree ("phone");

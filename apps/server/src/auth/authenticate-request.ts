@@ -1,0 +1,22 @@
+import type { Actor } from '../platform/context';
+import { Refusal } from '../platform/refusal';
+import type { Services } from '../platform/services';
+import { readAccessToken } from './access-token';
+
+/** Reads the session on every request, so that signing out and disabling take effect at once. */
+export async function authenticateRequest(
+  services: Services,
+  authorizationHeader = '',
+): Promise<Actor> {
+  const token = /^Bearer +(\S+)$/i.exec(authorizationHeader)?.[1];
+  const claims = token === undefined ? null : readAccessToken(services, token);
+  if (!claims) throw new Refusal('not_signed_in');
+  const user = await services.database.stores.auth.findSessionUser(claims.sid);
+  if (!user) throw new Refusal('not_signed_in');
+  return {
+    id: user.id,
+    role: user.role,
+    sessionId: claims.sid,
+    needsSecondFactor: user.role !== 'borrower' && !claims.mfa,
+  };
+}
