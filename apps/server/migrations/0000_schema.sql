@@ -216,6 +216,14 @@ CREATE TABLE "messages" (
 	"sms_attempt_count" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payment_notices_loan_id_unique" UNIQUE("loan_id")
+);
+--> statement-breakpoint
 CREATE TABLE "nightly_runs" (
 	"date" date PRIMARY KEY NOT NULL,
 	"finished_at" timestamp (3) with time zone NOT NULL
@@ -270,6 +278,7 @@ ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOR
 ALTER TABLE "loan_entries" ADD CONSTRAINT "loan_entries_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_notices" ADD CONSTRAINT "payment_notices_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "name_keys" ADD CONSTRAINT "name_keys_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_open_index" ON "applications" USING btree ("user_id") WHERE "applications"."status" in ('submitted', 'under_review', 'approved');--> statement-breakpoint
@@ -296,6 +305,7 @@ CREATE INDEX "loans_awaiting_index" ON "loans" USING btree ("signed_at","id") WH
 CREATE INDEX "loans_refund_due_index" ON "loans" USING btree ("signed_at","id") WHERE "loans"."refund_due_cents" > 0;--> statement-breakpoint
 CREATE INDEX "messages_user_id_created_at_id_index" ON "messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "messages_sms_due_at_index" ON "messages" USING btree ("sms_due_at") WHERE "messages"."sms_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "payment_notices_created_at_id_index" ON "payment_notices" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "name_keys_user_id_index" ON "name_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "support_tickets_user_id_created_at_id_index" ON "support_tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,6 +1,35 @@
-import type { Connection } from '../platform/database/sql';
+import { and, isNull } from 'drizzle-orm';
+import { applications } from '../applications/tables';
+import { loans } from '../loans/tables';
+import { buildKeyset } from '../platform/database/keyset';
+import { matchAny, type Connection } from '../platform/database/sql';
 import type { PayoutStore } from './store';
 
 export function createPayoutStore(connection: Connection): PayoutStore {
-  return {};
+  const selectAccounts = connection
+    .select({
+      id: applications.id,
+      account: {
+        abaAccountNo: applications.abaAccountNo,
+        abaHolderName: applications.abaHolderName,
+      },
+    })
+    .from(applications)
+    .where(matchAny(applications.id, 'applicationIds'))
+    .prepare('select_payout_accounts');
+  return {
+    listAwaitingLoans(page) {
+      const keyset = buildKeyset(page, 'asc', loans.signedAt, loans.id);
+      return connection
+        .select()
+        .from(loans)
+        .where(and(isNull(loans.disbursedAt), isNull(loans.cancelledAt), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(page.limit);
+    },
+    async findAccounts(applicationIds) {
+      const rows = await selectAccounts.execute({ applicationIds });
+      return new Map(rows.map(({ id, account }) => [id, account]));
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import type { Language, Role } from '@ponleu/contract';
 import { isNull } from 'drizzle-orm';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 
 /** Rows are never deleted. A deleted account keeps its row, and its phone may sign up again. */
@@ -16,6 +16,9 @@ export const users = pgTable(
     disabledAt: defineInstant('disabled_at'),
     deletedAt: defineInstant('deleted_at'),
   },
-  (table) => [uniqueIndex('users_live_phone_index').on(table.phone).where(isNull(table.deletedAt))],
+  (table) => [
+    uniqueIndex('users_live_phone_index').on(table.phone).where(isNull(table.deletedAt)),
+    index().on(table.phone),
+  ],
 );
 export type UserRecord = typeof users.$inferSelect;

@@ -1,4 +1,13 @@
-import type { RouteTable } from '../common/route';
+import { z } from 'zod';
+import { ROLES, type RouteTable } from '../common/route';
+import {
+  createPageSchema,
+  decimalSchema,
+  idParams,
+  idSchema,
+  pageQuery,
+  timestampSchema,
+} from '../common/schemas';
 
 export const AUDIT_ACTIONS = [
   'application_submitted',
@@ -40,4 +49,27 @@ export const AUDIT_ACTIONS = [
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
-export const auditRoutes = {} as const satisfies RouteTable;
+const auditEventSchema = z
+  .object({
+    id: idSchema,
+    at: timestampSchema,
+    action: z.enum(AUDIT_ACTIONS),
+    actorRole: z.enum(ROLES).nullable().describe('Null for the command line and the worker'),
+    staffName: z.string().nullable(),
+    amount: decimalSchema.nullable(),
+    details: z.record(z.string(), z.union([z.string(), z.number()]).nullish()),
+  })
+  .meta({ id: 'AuditEvent' });
+export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+export const auditRoutes = {
+  listAuditEvents: {
+    method: 'GET',
+    path: '/applications/:id/audit',
+    summary: 'List what was done to an application and its loan, newest first',
+    access: ['officer'],
+    params: idParams,
+    query: pageQuery,
+    reply: createPageSchema(auditEventSchema),
+  },
+} as const satisfies RouteTable;
