@@ -1,4 +1,4 @@
-import type { AuditEvent, Page, RouteInput } from '@ponleu/contract';
+import { auditDetailsSchema, type AuditEvent, type Page, type RouteInput } from '@ponleu/contract';
 import { formatDecimal } from '@ponleu/rules';
 import type { Context } from '../platform/context';
 import { loadPage, mapPage } from '../platform/pagination';
@@ -9,7 +9,7 @@ import type { AuditRecord } from './tables';
 
 function presentEvent(event: AuditRecord, actors: readonly UserRecord[]): AuditEvent {
   const actor = actors.find(({ id }) => id === event.actorId);
-  const { amountCents, ...details } = event.details;
+  const { amountCents } = event.details;
   return {
     id: event.id,
     at: event.at.toISOString(),
@@ -17,7 +17,7 @@ function presentEvent(event: AuditRecord, actors: readonly UserRecord[]): AuditE
     actorRole: actor?.role ?? null,
     staffName: actor && actor.role !== 'borrower' ? getStaffName(actor) : null,
     amount: amountCents === undefined ? null : formatDecimal(amountCents),
-    details,
+    details: auditDetailsSchema.parse(event.details),
   };
 }
 

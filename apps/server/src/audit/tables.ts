@@ -1,14 +1,13 @@
-import type { AuditAction } from '@ponleu/contract';
+import type { AuditAction, AuditEvent } from '@ponleu/contract';
 import { isNotNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 
-/** The facts that the audit trail shows beside an action. */
-export interface AuditDetails {
+type ShownDetails = AuditEvent['details'];
+
+/** The facts of an action. The audit trail shows those that are named here. */
+export interface AuditDetails extends ShownDetails {
   amountCents?: number;
-  bankTxnId?: string;
-  /** Typed by the officer. */
-  reason?: string;
   [name: string]: string | number | null | undefined;
 }
 

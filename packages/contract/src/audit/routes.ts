@@ -1,7 +1,10 @@
+import { DOCUMENT_KINDS } from '@ponleu/rules';
 import { z } from 'zod';
+import { DECLINE_REASONS } from '../applications/schemas';
 import { ROLES, type RouteTable } from '../common/route';
 import {
   createPageSchema,
+  dateSchema,
   decimalSchema,
   idParams,
   idSchema,
@@ -49,6 +52,21 @@ export const AUDIT_ACTIONS = [
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
+/** The stored details that the trail shows. Parsing drops the others. */
+export const auditDetailsSchema = z
+  .object({
+    bankTxnId: z.string(),
+    reason: z.string(),
+    declineReason: z.enum(DECLINE_REASONS),
+    kind: z.enum(DOCUMENT_KINDS),
+    monthCovered: dateSchema.nullable(),
+    photoCount: z.int(),
+    entryKind: z.enum(['payment', 'waiver', 'refund']),
+    channel: z.enum(['call', 'sms', 'in_app']),
+    previousOfficerName: z.string(),
+  })
+  .partial();
+
 const auditEventSchema = z
   .object({
     id: idSchema,
@@ -57,7 +75,7 @@ const auditEventSchema = z
     actorRole: z.enum(ROLES).nullable().describe('Null for the command line and the worker'),
     staffName: z.string().nullable(),
     amount: decimalSchema.nullable(),
-    details: z.record(z.string(), z.union([z.string(), z.number()]).nullish()),
+    details: auditDetailsSchema,
   })
   .meta({ id: 'AuditEvent' });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
