@@ -108,6 +108,18 @@ CREATE TABLE "profiles" (
 	"kyc_status" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_logs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"borrower_id" uuid NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"agent_name" text NOT NULL,
+	"channel" text NOT NULL,
+	"note" text NOT NULL,
+	"outcome" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -272,6 +284,9 @@ ALTER TABLE "authenticators" ADD CONSTRAINT "authenticators_user_id_users_id_fk"
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_logs" ADD CONSTRAINT "contact_logs_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_logs" ADD CONSTRAINT "contact_logs_borrower_id_users_id_fk" FOREIGN KEY ("borrower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_logs" ADD CONSTRAINT "contact_logs_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_counters" ADD CONSTRAINT "upload_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +307,8 @@ CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "journal_entries_loan_id_index" ON "journal_entries" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "journal_entries_posted_at_id_index" ON "journal_entries" USING btree ("posted_at","id");--> statement-breakpoint
+CREATE INDEX "contact_logs_loan_id_at_id_index" ON "contact_logs" USING btree ("loan_id","at","id");--> statement-breakpoint
+CREATE INDEX "contact_logs_borrower_id_at_index" ON "contact_logs" USING btree ("borrower_id","at");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "file_erasures_due_at_index" ON "file_erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "bank_transactions_receipts_index" ON "bank_transactions" USING btree ("status","recorded_at","id") WHERE "bank_transactions"."loan_id" is null;--> statement-breakpoint
