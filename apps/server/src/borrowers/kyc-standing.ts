@@ -1,5 +1,5 @@
 import type { KycLockReason } from '@ponleu/contract';
-import { getApplicationStatus, isApplicationOpen } from '@ponleu/rules';
+import { isOpenAt } from '../applications/open-application';
 import type { ApplicationRecord } from '../applications/tables';
 import { loadBorrowerStanding } from '../loans/borrower-standing';
 import type { LoanRecord } from '../loans/tables';
@@ -16,8 +16,7 @@ function findLockReason(
   loans: LoanRecord[],
   now: Date,
 ): KycLockReason | null {
-  if (applications.some((application) => isApplicationOpen(getApplicationStatus(application, now))))
-    return 'application_open';
+  if (applications.some((application) => isOpenAt(application, now))) return 'application_open';
   if (loans.some((loan) => loan.status === 'awaiting_disbursement')) return 'awaiting_disbursement';
   return null;
 }
