@@ -1,10 +1,9 @@
-import type { EntryKind } from '@ponleu/rules';
+import type { JournalKind } from '@ponleu/contract';
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 
-export type JournalKind =
-  EntryKind | 'disbursement' | 'disbursement_undone' | 'accrual' | 'receipt' | 'receipt_dismissed';
+export type { JournalKind };
 
 /** Append-only. One row is one entry, with a column of cents for each account: debits are positive. */
 export const journalEntries = pgTable(
