@@ -2,6 +2,7 @@ import type { KycStatus, Profile, RouteInput } from '@ponleu/contract';
 import { compareNames, formatDecimal, parseCents } from '@ponleu/rules';
 import type { UserContext } from '../platform/context';
 import { Refusal, requireFound } from '../platform/refusal';
+import { indexBorrowerName } from '../search/name-keys';
 import { lockOwnAccount } from '../users/lock-account';
 import { loadKycStanding, type KycStanding } from './kyc-standing';
 import type { ProfileRecord } from './tables';
@@ -56,5 +57,6 @@ export async function saveProfile(
     kycStatus: getNextKycStatus(previous, body),
   };
   await stores.borrowers.upsertProfile(profile);
+  await indexBorrowerName(context, actor.id, profile.fullName);
   return presentProfile(profile, standing);
 }

@@ -1,0 +1,78 @@
+import type { DocumentKind } from '@ponleu/rules';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconBadge, type IconName } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useKycDraft } from '@/hooks/use-kyc-draft';
+import { useSlotLabel } from '@/hooks/use-slot-label';
+import type { SlotState } from '@/lib/kyc/slot-states';
+import { photoFiles } from '@/lib/platform/photo-files';
+import { UploadFailure, UploadProgress } from './upload-status';
+
+const kindIcons: Record<DocumentKind, IconName> = {
+  id_front: 'badge',
+  id_back: 'credit-card',
+  selfie: 'face',
+  work_id: 'work-outline',
+  statement: 'receipt-long',
+};
+
+const statusColors = { missing: 'muted', sent: 'success', failed: 'danger' } as const;
+
+function SlotThumbnail({ slot, status, photo }: SlotState): ReactNode {
+  const { userId } = useKycDraft();
+  const uri = photo && photoFiles.findPhotoUri(userId, photo.id);
+  if (uri)
+    return (
+      <Image source={{ uri }} cachePolicy="none" alt="" aria-hidden style={styles.thumbnail} />
+    );
+  if (status === 'sent') return <IconBadge name="check" tone="success" />;
+  return <IconBadge name={kindIcons[slot.kind]} />;
+}
+
+export function SlotRow({ state, onPress }: { state: SlotState; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const getSlotLabel = useSlotLabel();
+  const { slot, status, photo } = state;
+  const content = (
+    <>
+      <SlotThumbnail {...state} />
+      <Column fill gap="none">
+        <Text variant="strong">{getSlotLabel(slot)}</Text>
+        {status === 'queued' ? (
+          photo && <UploadProgress photo={photo} />
+        ) : (
+          <Text variant="small" color={statusColors[status]}>
+            {t(`kyc.slotStatus.${status}`)}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+  return (
+    <Column gap="sm">
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.row}>
+          {content}
+          <Icon
+            name={status === 'missing' ? 'photo-camera' : 'chevron-right'}
+            color={colors.textMuted}
+          />
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {photo?.status === 'failed' && <UploadFailure photo={photo} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 44, height: 44, borderRadius: radii.control },
+});

@@ -1,0 +1,20 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { runUploadQueue } from '@/lib/kyc/upload-queue';
+import { useServices } from '@/lib/services';
+import { getDraftStore } from '@/store/kyc-draft';
+
+/** Sends the borrower's queued photos whenever there is a connection, whichever screen is open. */
+export function UploadQueueRunner({ userId }: { userId: string }): null {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return;
+    const sendQueuedPhotos = (): void => void runUploadQueue({ api, queryClient, userId });
+    sendQueuedPhotos();
+    return getDraftStore(userId).subscribe(sendQueuedPhotos);
+  }, [api, queryClient, isOnline, userId]);
+  return null;
+}
