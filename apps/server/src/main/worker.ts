@@ -1,0 +1,4 @@
+import { exitWithError } from './exit-with-error';
+import { runProcess } from './run-process';
+
+await runProcess('worker').catch(exitWithError);
