@@ -1,0 +1,1 @@
+export { PhoneScreen as default } from '@/components/auth/phone-screen';

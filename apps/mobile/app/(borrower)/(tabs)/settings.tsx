@@ -1,0 +1,1 @@
+export { BorrowerSettings as default } from '@/components/settings/borrower-settings';

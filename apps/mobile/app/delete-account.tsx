@@ -1,0 +1,1 @@
+export { DeletionGuide as default } from '@/components/settings/deletion-guide';

@@ -1,0 +1,7 @@
+import { colors } from '@/constants/theme';
+
+/** Each screen draws its own header. */
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.canvas },
+};

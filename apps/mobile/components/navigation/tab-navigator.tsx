@@ -1,0 +1,48 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { BottomBar } from './bottom-bar';
+import type { Destination } from './destinations';
+import { Sidebar } from './sidebar';
+
+interface TabNavigatorProps {
+  destinations: Destination[];
+  /** Tabs.Screen elements. The first is the fallback for a link to a protected screen. */
+  children: ReactNode;
+  backBehavior: 'history' | 'fullHistory';
+}
+
+/** A screen with no tab of its own keeps the tab that it was opened from selected. */
+function findSelectedRouteName(
+  { history, routes }: BottomTabBarProps['state'],
+  destinations: Destination[],
+): string | undefined {
+  return history
+    .map(({ key }) => routes.find((route) => route.key === key)?.name)
+    .findLast((name) => destinations.some(({ routeName }) => routeName === name));
+}
+
+/** Bottom tabs on a phone, and a sidebar on a wide screen. */
+export function TabNavigator({
+  destinations,
+  children,
+  backBehavior,
+}: TabNavigatorProps): ReactNode {
+  const isWide = useIsWide();
+  const NavigationBar = isWide ? Sidebar : BottomBar;
+  return (
+    <Tabs
+      backBehavior={backBehavior}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      tabBar={({ state }) => (
+        <NavigationBar
+          destinations={destinations}
+          selectedRouteName={findSelectedRouteName(state, destinations)}
+        />
+      )}
+    >
+      {children}
+    </Tabs>
+  );
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearKycData } from '@/lib/kyc/clear-kyc-data';
+import { clearHomeCache } from '@/lib/query/home-cache';
+import { useSession } from '@/store/session';
+
+/** Holds the id of the one borrower who has data on this device. */
+const OWNER_STORAGE_KEY = 'ponleu.data-owner';
+
+async function clearBorrowerData(userId: string): Promise<void> {
+  await Promise.all([clearHomeCache(userId), clearKycData(userId)]);
+  await AsyncStorage.removeItem(OWNER_STORAGE_KEY);
+}
+
+async function setDataOwner(userId: string): Promise<void> {
+  const previousId = await AsyncStorage.getItem(OWNER_STORAGE_KEY);
+  if (previousId !== null && previousId !== userId) await clearBorrowerData(previousId);
+  await AsyncStorage.setItem(OWNER_STORAGE_KEY, userId);
+}
+
+/**
+ * Erases a borrower's stored data at sign-out or deletion. An expired session keeps their drafts
+ * until another borrower signs in. Returns a function that unsubscribes.
+ */
+export function clearDataOnSessionChange(): () => void {
+  return useSession.subscribe(({ user, endReason }, { user: previousUser }) => {
+    if (user?.id === previousUser?.id) return;
+    if (user?.role === 'borrower') {
+      void setDataOwner(user.id);
+    } else if (previousUser?.role === 'borrower') {
+      if (endReason === 'expired') void clearHomeCache(previousUser.id);
+      else void clearBorrowerData(previousUser.id);
+    }
+  });
+}

@@ -1,0 +1,34 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import { ApiRefusal } from '@/lib/api/errors';
+
+const MAX_RETRY_COUNT = 2;
+
+/** A 4xx reply would be the same on each attempt. */
+export function shouldRetry(failureCount: number, error: Error): boolean {
+  const isClientError = error instanceof ApiRefusal && error.status < 500;
+  return !isClientError && failureCount < MAX_RETRY_COUNT;
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: shouldRetry } } });
+  // Garbage collection of this query would also remove its persisted copy.
+  queryClient.setQueryDefaults(['getHome'], { gcTime: Infinity });
+  return queryClient;
+}
+
+function setOnlineStatus({ isConnected }: NetworkState): void {
+  onlineManager.setOnline(isConnected !== false);
+}
+
+/** Makes queries pause while offline, and refetch on reconnection or a return to the app. */
+export function subscribeToDeviceState(): void {
+  addNetworkStateListener(setOnlineStatus);
+  void getNetworkStateAsync().then(setOnlineStatus);
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // Android reports no network to a restricted background app, and sends no event when that ends.
+    if (state === 'active') void getNetworkStateAsync().then(setOnlineStatus);
+  });
+}
