@@ -1,5 +1,6 @@
 import { journalEntries } from '@ponleu/server/books/tables';
-import { getLoanPageKey, type LoanStore } from '@ponleu/server/loans/store';
+import { findReversalTime } from '@ponleu/server/loans/snapshot';
+import { getLoanPageKey, getPaymentPageKey, type LoanStore } from '@ponleu/server/loans/store';
 import {
   bankTransactions,
   installments,
@@ -60,6 +61,20 @@ export function createLoanStore(tables: MemoryTables): LoanStore {
     findEntry: async (id) => tables.findRow(loanEntries, (entry) => entry.id === id),
     findEntries: async (loanIds) =>
       tables.selectRows(loanEntries, ({ loanId }) => loanIds.includes(loanId)),
+    async listPayments(page) {
+      const rows = tables.selectRows(loans).flatMap(({ id, borrowerName, paymentRef }) => {
+        const entries = tables.selectRows(loanEntries, ({ loanId }) => loanId === id);
+        return entries
+          .filter(({ kind }) => kind === 'payment')
+          .map((entry) => ({
+            entry,
+            reversedAt: findReversalTime(entry, entries),
+            borrowerName,
+            paymentRef,
+          }));
+      });
+      return selectPage(rows, page, 'desc', getPaymentPageKey);
+    },
     insertEntries: async (rows) => tables.insertRows(loanEntries, rows),
 
     findBankTransactions,

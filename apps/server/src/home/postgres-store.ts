@@ -1,6 +1,89 @@
+import { eq, sql } from 'drizzle-orm';
+import { applications } from '../applications/tables';
+import { profiles } from '../borrowers/tables';
+import { loanEntries, loans } from '../loans/tables';
+import { messages } from '../messages/tables';
+import { paymentNotices } from '../notices/tables';
+import { createJsonRowCodec } from '../platform/database/json-row';
 import type { Connection } from '../platform/database/sql';
-import type { HomeStore } from './store';
+import { requireFound } from '../platform/refusal';
+import { RECENT_MESSAGE_COUNT, type HomeRecords, type HomeStore } from './store';
+
+const profileCodec = createJsonRowCodec(profiles, ['fullName', 'kycStatus']);
+const loanCodec = createJsonRowCodec(loans);
+const entryCodec = createJsonRowCodec(loanEntries);
+const noticeCodec = createJsonRowCodec(paymentNotices);
+const applicationCodec = createJsonRowCodec(applications, ['id', 'status', 'decidedAt']);
+const messageCodec = createJsonRowCodec(messages, [
+  'id',
+  'subjectId',
+  'content',
+  'createdAt',
+  'readAt',
+]);
+
+type JsonRow = unknown[];
+type HomeJson = [
+  profile: JsonRow | null,
+  totals: [settledOnTimeCount: number, refundDueCents: number | null],
+  current: [loan: JsonRow, entries: JsonRow[], notice: JsonRow | null] | null,
+  lastApplication: JsonRow | null,
+  unreadCount: number,
+  recentMessages: JsonRow[],
+];
+
+const HOME_JSON = sql<HomeJson>`json_build_array(
+  (select ${profileCodec.expression} from ${profiles} where ${profiles.userId} = borrower.id),
+  (select json_build_array(count(*) filter (where ${loans.isSettledOnTime}), sum(${loans.refundDueCents}))
+    from ${loans} where ${loans.userId} = borrower.id),
+  (select json_build_array(
+      ${loanCodec.expression},
+      array(select ${entryCodec.expression} from ${loanEntries} where ${eq(loanEntries.loanId, loans.id)}),
+      (select ${noticeCodec.expression} from ${paymentNotices} where ${eq(paymentNotices.loanId, loans.id)}))
+    from ${loans}
+    where ${loans.userId} = borrower.id and ${loans.settledOn} is null and ${loans.cancelledAt} is null
+    order by ${loans.signedAt}, ${loans.id} limit 1),
+  (select ${applicationCodec.expression} from ${applications} where ${applications.userId} = borrower.id
+    order by ${applications.submittedAt} desc, ${applications.id} desc limit 1),
+  (select count(*) from ${messages} where ${messages.userId} = borrower.id and ${messages.readAt} is null),
+  array(select ${messageCodec.expression} from ${messages} where ${messages.userId} = borrower.id
+    order by ${messages.createdAt} desc, ${messages.id} desc limit ${sql.raw(String(RECENT_MESSAGE_COUNT))})
+)`;
+
+function decodeHome([
+  profile,
+  totals,
+  current,
+  lastApplication,
+  unreadCount,
+  recentMessages,
+]: HomeJson): HomeRecords {
+  const [settledOnTimeCount, refundDueCents] = totals;
+  const [loan, entries = [], notice] = current ?? [];
+  return {
+    profile: profile && profileCodec.decodeRow(profile),
+    settledOnTimeCount,
+    refundDueCents: refundDueCents ?? 0,
+    current: loan
+      ? {
+          loan: loanCodec.decodeRow(loan),
+          entries: entries.map(entryCodec.decodeRow),
+          notice: notice ? noticeCodec.decodeRow(notice) : null,
+        }
+      : null,
+    lastApplication: lastApplication && applicationCodec.decodeRow(lastApplication),
+    unreadCount,
+    recentMessages: recentMessages.map(messageCodec.decodeRow),
+  };
+}
 
 export function createHomeStore(connection: Connection): HomeStore {
-  return {};
+  const selectHome = connection
+    .select({ home: HOME_JSON })
+    .from(sql`(select ${sql.placeholder('userId')}::uuid) as borrower(id)`)
+    .prepare('select_home');
+  return {
+    findHomeRecords: async (userId) =>
+      decodeHome(requireFound((await selectHome.execute({ userId }))[0]).home),
+  };
 }

@@ -1,3 +1,6 @@
 import type { Router } from '../platform/http/router';
+import { getHome } from './get-home';
 
-export function registerHomeRoutes(router: Router): void {}
+export function registerHomeRoutes(router: Router): void {
+  router.addHandler('getHome', getHome);
+}

@@ -1,1 +1,24 @@
-export interface HomeStore {}
+import type { ApplicationRecord } from '../applications/tables';
+import type { ProfileRecord } from '../borrowers/tables';
+import type { EntryRecord, LoanRecord } from '../loans/tables';
+import type { MessageRecord } from '../messages/tables';
+import type { NoticeRecord } from '../notices/tables';
+
+export const RECENT_MESSAGE_COUNT = 2;
+
+export interface HomeRecords {
+  profile: Pick<ProfileRecord, 'fullName' | 'kycStatus'> | null;
+  settledOnTimeCount: number;
+  refundDueCents: number;
+  /** The oldest unsettled loan. */
+  current: { loan: LoanRecord; entries: EntryRecord[]; notice: NoticeRecord | null } | null;
+  lastApplication: Pick<ApplicationRecord, 'id' | 'status' | 'decidedAt'> | null;
+  unreadCount: number;
+  /** Newest first. */
+  recentMessages: Pick<MessageRecord, 'id' | 'subjectId' | 'content' | 'createdAt' | 'readAt'>[];
+}
+
+export interface HomeStore {
+  /** One round trip: Home is by far the most frequent request. */
+  findHomeRecords(userId: string): Promise<HomeRecords>;
+}

@@ -145,6 +145,9 @@ export class Ledger {
       // The first save of a date queues its reminder, so one at 00:02 does not skip it.
       if (storedState.asOf < snapshot.state.asOf) this.addReminder(snapshot);
     }
+    const paidLoanIds = this.entries
+      .filter(({ kind }) => kind === 'payment')
+      .map(({ loanId }) => loanId);
     await Promise.all([
       this.bank.saveChanges(stores.loans),
       stores.loans.updateLoans(loans),
@@ -153,6 +156,7 @@ export class Ledger {
       stores.loans.insertJournalEntries(this.journal),
       stores.audit.insertEvents(this.audit),
       stores.messages.insertMessages(this.messages),
+      stores.notices.deleteNotices(paidLoanIds),
     ]);
   }
 

@@ -1,4 +1,5 @@
 import { and, eq, inArray, lte, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { journalEntries } from '../books/tables';
 import { buildKeyset } from '../platform/database/keyset';
 import {
@@ -97,6 +98,23 @@ export function createLoanStore(connection: Connection): LoanStore {
       return entry;
     },
     findEntries: (loanIds) => selectEntries.execute({ loanIds }),
+    listPayments(page) {
+      const keyset = buildKeyset(page, 'desc', loanEntries.recordedAt, loanEntries.id);
+      const reversals = alias(loanEntries, 'reversals');
+      return connection
+        .select({
+          entry: loanEntries,
+          reversedAt: reversals.recordedAt,
+          borrowerName: loans.borrowerName,
+          paymentRef: loans.paymentRef,
+        })
+        .from(loanEntries)
+        .innerJoin(loans, eq(loans.id, loanEntries.loanId))
+        .leftJoin(reversals, eq(reversals.reversesEntryId, loanEntries.id))
+        .where(and(eq(loanEntries.kind, 'payment'), keyset.where))
+        .orderBy(...keyset.orderBy)
+        .limit(page.limit);
+    },
     insertEntries: prepareBulkInsert(connection, loanEntries),
 
     findBankTransactions: (keys) => selectTransactions.execute({ keys }),

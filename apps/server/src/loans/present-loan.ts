@@ -1,7 +1,8 @@
-import type { Adjustment, Cost, Loan, Payment, StaffLoan } from '@ponleu/contract';
-import { formatDecimal, sumBy, type Pricing, type Quote } from '@ponleu/rules';
+import type { Cost, Loan, StaffLoan } from '@ponleu/contract';
+import { formatDecimal, type Pricing, type Quote } from '@ponleu/rules';
 import type { Context } from '../platform/context';
 import { requireFound } from '../platform/refusal';
+import { presentAdjustment, presentPayment } from './present-entry';
 import type { LoanSnapshot } from './snapshot';
 import type { EntryRecord } from './tables';
 
@@ -30,55 +31,6 @@ export function presentCost(
 /** An installment's key is (loanId, seq). Its public ID is a version 8 UUID derived from both. */
 function deriveInstallmentId(loanId: string, seq: number): string {
   return `${loanId.slice(0, 14)}8${seq}${loanId.slice(16)}`;
-}
-
-function presentEntry(
-  entry: EntryRecord,
-  { entries }: LoanSnapshot,
-): Pick<Payment, keyof Payment & keyof Adjustment> {
-  const reversal = entries.find(({ reversesEntryId }) => reversesEntryId === entry.id);
-  return {
-    id: entry.id,
-    loanId: entry.loanId,
-    amount: formatDecimal(entry.amountCents),
-    bankTxnId: entry.bankTxnId,
-    recordedAt: entry.recordedAt.toISOString(),
-    recordedBy: entry.recordedBy,
-    reversedAt: reversal?.recordedAt.toISOString() ?? null,
-  };
-}
-
-export function presentPayment(entry: EntryRecord, snapshot: LoanSnapshot): Payment {
-  const allocation = snapshot.state.allocations.get(entry.id);
-  return {
-    ...presentEntry(entry, snapshot),
-    receivedAt: entry.effectiveAt.toISOString(),
-    receivedOn: entry.effectiveOn,
-    allocation: allocation
-      ? {
-          lateFees: formatDecimal(allocation.lateFeesCents),
-          installments: allocation.installments.map(({ seq, amountCents }) => ({
-            seq,
-            amount: formatDecimal(amountCents),
-          })),
-          overpaid: formatDecimal(allocation.overpaidCents),
-        }
-      : null,
-  };
-}
-
-function presentAdjustment(entry: EntryRecord, snapshot: LoanSnapshot): Adjustment {
-  const presented = presentEntry(entry, snapshot);
-  const allocation = snapshot.state.allocations.get(entry.id);
-  const appliedCents = allocation
-    ? allocation.lateFeesCents + sumBy(allocation.installments, (part) => part.amountCents)
-    : entry.amountCents;
-  return {
-    ...presented,
-    kind: entry.kind === 'waiver' ? 'waiver' : 'refund',
-    effectiveOn: entry.effectiveOn,
-    appliedAmount: formatDecimal(presented.reversedAt ? 0 : appliedCents),
-  };
 }
 
 function compareByTime(left: EntryRecord, right: EntryRecord): number {

@@ -1,11 +1,12 @@
-import type { Loan, Page, RouteInput, StaffLoan } from '@ponleu/contract';
+import type { ListedPayment, Loan, Page, RouteInput, StaffLoan } from '@ponleu/contract';
 import type { UserContext } from '../platform/context';
-import { loadPage } from '../platform/pagination';
+import { loadPage, mapPage } from '../platform/pagination';
 import { Refusal, requireFound } from '../platform/refusal';
 import { requirePaymentRef } from './payment-ref';
+import { presentListedPayment } from './present-entry';
 import { presentLoan, presentStaffLoans } from './present-loan';
 import { findSnapshot, loadSnapshots, type LoanSnapshot } from './snapshot';
-import { getLoanPageKey } from './store';
+import { getLoanPageKey, getPaymentPageKey } from './store';
 
 async function presentStaffLoan(context: UserContext, snapshot: LoanSnapshot): Promise<StaffLoan> {
   return requireFound((await presentStaffLoans(context, [snapshot]))[0]);
@@ -43,4 +44,14 @@ export async function getLoanByPaymentRef(
   });
   if (!snapshot) throw new Refusal('payment_ref_unknown', { field: 'paymentRef' });
   return presentStaffLoan(context, snapshot);
+}
+
+export async function listPayments(
+  { stores }: UserContext,
+  { query }: RouteInput<'listPayments'>,
+): Promise<Page<ListedPayment>> {
+  return mapPage(
+    await loadPage(query, (page) => stores.loans.listPayments(page), getPaymentPageKey),
+    presentListedPayment,
+  );
 }

@@ -4,7 +4,8 @@ import type { UserContext } from '../platform/context';
 import { changeLoans } from './ledger';
 import { requirePaymentRef } from './payment-ref';
 import { postPayment } from './post-payment';
-import { presentLoan, presentPayment } from './present-loan';
+import { presentPayment } from './present-entry';
+import { presentLoan } from './present-loan';
 import { resolveInstant } from './resolve-instant';
 
 export async function recordPayment(

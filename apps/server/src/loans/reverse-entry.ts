@@ -3,7 +3,8 @@ import type { EntryKind } from '@ponleu/rules';
 import type { UserContext } from '../platform/context';
 import { Refusal, requireFound } from '../platform/refusal';
 import { changeLoans } from './ledger';
-import { presentLoan, presentPayment } from './present-loan';
+import { presentPayment } from './present-entry';
+import { presentLoan } from './present-loan';
 import type { LoanSnapshot } from './snapshot';
 import type { EntryRecord } from './tables';
 

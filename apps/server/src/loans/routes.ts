@@ -1,6 +1,6 @@
 import type { Router } from '../platform/http/router';
 import { cancelLoan } from './cancel-loan';
-import { getLoan, getLoanByPaymentRef, listLoans } from './read-loans';
+import { getLoan, getLoanByPaymentRef, listLoans, listPayments } from './read-loans';
 import { recordDisbursement } from './record-disbursement';
 import { recordPayment } from './record-payment';
 import { recordRefund } from './record-refund';
@@ -12,6 +12,7 @@ export function registerLoanRoutes(router: Router): void {
   router.addHandler('listLoans', listLoans);
   router.addHandler('getLoan', getLoan);
   router.addHandler('getLoanByPaymentRef', getLoanByPaymentRef);
+  router.addHandler('listPayments', listPayments);
   router.addCommand('recordDisbursement', recordDisbursement);
   router.addCommand('undoDisbursement', undoDisbursement);
   router.addCommand('cancelLoan', cancelLoan);

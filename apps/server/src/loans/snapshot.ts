@@ -58,3 +58,7 @@ export async function findSnapshot(
   const [snapshot] = await loadSnapshots(context, await context.stores.loans.findLoans(selection));
   return snapshot;
 }
+
+export function findReversalTime(entry: EntryRecord, entries: readonly EntryRecord[]): Date | null {
+  return entries.find(({ reversesEntryId }) => reversesEntryId === entry.id)?.recordedAt ?? null;
+}

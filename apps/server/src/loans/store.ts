@@ -8,6 +8,13 @@ export interface LoanSelection {
   paymentRefs?: readonly string[];
 }
 
+export type LoanLabel = Pick<LoanRecord, 'borrowerName' | 'paymentRef'>;
+
+export interface PaymentRow extends LoanLabel {
+  entry: EntryRecord;
+  reversedAt: Date | null;
+}
+
 export interface LoanStore {
   findLoans(selection: LoanSelection): Promise<LoanRecord[]>;
   /** Locks in ID order, so that two batches cannot deadlock. */
@@ -28,6 +35,8 @@ export interface LoanStore {
 
   findEntry(id: string): Promise<EntryRecord | undefined>;
   findEntries(loanIds: readonly string[]): Promise<EntryRecord[]>;
+  /** Most recently recorded first. */
+  listPayments(page: PageRequest): Promise<PaymentRow[]>;
   insertEntries(entries: readonly EntryRecord[]): Promise<void>;
 
   findBankTransactions(keys: readonly string[]): Promise<BankTransactionRecord[]>;
@@ -43,4 +52,8 @@ export interface LoanStore {
 
 export function getLoanPageKey(loan: LoanRecord): PageKey {
   return { at: loan.signedAt, id: loan.id };
+}
+
+export function getPaymentPageKey({ entry }: PaymentRow): PageKey {
+  return { at: entry.recordedAt, id: entry.id };
 }

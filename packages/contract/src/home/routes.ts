@@ -4,6 +4,7 @@ import type { RouteTable } from '../common/route';
 import { dateSchema, decimalSchema, timestampSchema } from '../common/schemas';
 import { loanSchema } from '../loans/schemas';
 import { messageSchema } from '../messages/routes';
+import { noticeSchema } from '../notices/routes';
 
 export const payToSchema = z.object({
   accountNo: z.string(),
@@ -25,6 +26,7 @@ export const homeSchema = z.object({
   lastApplication: applicationSchema.pick({ id: true, status: true }).nullable(),
   refundDue: decimalSchema.describe("Owed back, over all of the borrower's loans"),
   payTo: payToSchema,
+  notice: noticeSchema.nullable().describe('The open "I have paid" notice on the loan'),
   unreadCount: z.int(),
   recentMessages: z.array(messageSchema),
 });

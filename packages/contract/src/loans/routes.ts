@@ -8,7 +8,13 @@ import {
 } from '../common/fields';
 import { ROLES, type RouteTable } from '../common/route';
 import { createPageSchema, flagParam, idParams, pageQuery } from '../common/schemas';
-import { borrowerContactSchema, loanSchema, paymentSchema, staffLoanSchema } from './schemas';
+import {
+  borrowerContactSchema,
+  listedPaymentSchema,
+  loanSchema,
+  paymentSchema,
+  staffLoanSchema,
+} from './schemas';
 
 export * from './schemas';
 
@@ -62,6 +68,14 @@ export const loanRoutes = {
     params: idParams,
     body: z.object({ bankTxnId: bankTxnIdField, sentAt: dateOrTimestampField.optional() }),
     reply: loanSchema,
+  },
+  listPayments: {
+    method: 'GET',
+    path: '/payments',
+    summary: 'List payments, most recently recorded first',
+    access: ['officer'],
+    query: pageQuery,
+    reply: createPageSchema(listedPaymentSchema),
   },
   recordPayment: {
     method: 'POST',

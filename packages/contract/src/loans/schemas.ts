@@ -115,3 +115,11 @@ export type Loan = z.infer<typeof loanSchema>;
 
 export const staffLoanSchema = loanSchema.extend({ borrower: borrowerContactSchema });
 export type StaffLoan = z.infer<typeof staffLoanSchema>;
+
+/** Identifies a loan in a list of other records. */
+export const loanLabelSchema = z.object({ borrowerName: z.string(), paymentRef: z.string() });
+
+export const listedPaymentSchema = paymentSchema
+  .omit({ allocation: true })
+  .extend(loanLabelSchema.shape);
+export type ListedPayment = z.infer<typeof listedPaymentSchema>;

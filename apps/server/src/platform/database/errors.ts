@@ -29,3 +29,8 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     !(error.cause instanceof DatabaseError) || UNAVAILABLE_CODE_PATTERN.test(error.cause.code ?? '')
   );
 }
+
+/** in_failed_sql_transaction: an earlier statement of the transaction failed. */
+export function isTransactionAborted(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === '25P02';
+}

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { Pool, type PoolClient } from 'pg';
+import { Pool, type PoolClient, type QueryConfig, type QueryResult } from 'pg';
 import { createPostgresStores } from '../../postgres-stores';
 import type { Database, Stores } from '../../stores';
-import { ConnectionError, isConflictError } from './errors';
+import { ConnectionError, isConflictError, isTransactionAborted } from './errors';
 import type { Connection } from './sql';
 
 const MAX_TRANSACTION_ATTEMPTS = 5;
@@ -14,6 +14,25 @@ export interface PostgresOptions {
   poolSize?: number;
   /** Called when a connection breaks. The pool replaces it. */
   onConnectionError: (error: Error) => void;
+}
+
+/** Stores build their prepared statements when they are created, so each client keeps its own. */
+interface ClientBinding {
+  connection: Connection;
+  stores: Stores;
+}
+
+function bindClient(client: PoolClient): ClientBinding {
+  let lastError: unknown;
+  // A statement that is pipelined behind a failed one rejects with that failure, because
+  // Promise.all may report it first.
+  const query = (config: QueryConfig, values: unknown[]): Promise<QueryResult> =>
+    client.query(config, values).catch((error: unknown) => {
+      if (!isTransactionAborted(error)) lastError = error;
+      throw lastError;
+    });
+  const connection = drizzle({ client: { query } as PoolClient });
+  return { connection, stores: createPostgresStores(connection) };
 }
 
 export function createPostgresDatabase({
@@ -31,18 +50,7 @@ export function createPostgresDatabase({
   });
   pool.on('error', onConnectionError);
   const poolConnection = drizzle(pool);
-  // Stores build their prepared statements when they are created, so each client keeps its own.
-  const bindings = new WeakMap<PoolClient, { connection: Connection; stores: Stores }>();
-
-  function getBinding(client: PoolClient): { connection: Connection; stores: Stores } {
-    let binding = bindings.get(client);
-    if (!binding) {
-      const connection = drizzle(client);
-      binding = { connection, stores: createPostgresStores(connection) };
-      bindings.set(client, binding);
-    }
-    return binding;
-  }
+  const bindings = new WeakMap<PoolClient, ClientBinding>();
 
   async function runOnce<Result>(
     beginStatement: string,
@@ -53,7 +61,9 @@ export function createPostgresDatabase({
     });
     // The pool listens only on idle clients, and an 'error' event without a listener is fatal.
     client.on('error', onConnectionError);
-    const { connection, stores } = getBinding(client);
+    const binding = bindings.get(client) ?? bindClient(client);
+    bindings.set(client, binding);
+    const { connection, stores } = binding;
     let isBroken = false;
     try {
       await connection.execute(sql.raw(beginStatement));
