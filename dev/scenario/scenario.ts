@@ -9,6 +9,7 @@ import {
 } from '@ponleu/rules';
 import { addStaff } from '@ponleu/server/auth/staff-accounts';
 import { createContext, runInTransaction } from '@ponleu/server/platform/context';
+import { generateId } from '@ponleu/server/platform/ids';
 import { URI } from 'otpauth';
 import sharp from 'sharp';
 import type { DevServices } from '../stand-ins/services';
@@ -31,6 +32,25 @@ export function renderBlankPhoto(): Promise<Buffer> {
     .toBuffer();
 }
 
+async function storeBlankPhotos(
+  services: DevServices,
+  userId: string,
+  slots: DocumentSlot[],
+): Promise<void> {
+  const photo = await renderBlankPhoto();
+  const uploadedAt = services.clock.getNow();
+  const documents = slots.map((slot) => {
+    const id = generateId();
+    return { ...slot, id, userId, storagePath: `blank/${id}`, uploadedAt, replacedAt: null };
+  });
+  await Promise.all(
+    documents.map(({ storagePath }) => services.files.writeFile(storagePath, photo)),
+  );
+  await services.database.runTransaction((stores) =>
+    Promise.all(documents.map((document) => stores.documents.insertDocument(document))),
+  );
+}
+
 export function createPhotoForm({ kind, monthCovered }: DocumentSlot, photo: Buffer): FormData {
   const form = new FormData();
   form.set('kind', kind);
@@ -47,7 +67,8 @@ export class Scenario {
   constructor(
     readonly url: string,
     readonly services: DevServices,
-    private readonly renderPhoto: RenderPhoto = renderBlankPhoto,
+    /** Without it, blank photos are stored directly, which is much faster than ten uploads. */
+    private readonly renderPhoto?: RenderPhoto,
   ) {}
 
   getToday(): IsoDate {
@@ -95,6 +116,10 @@ export class Scenario {
     return (this.defaultOfficer ??= this.createStaff('officer'));
   }
 
+  setOfficer(officer: UserClient): void {
+    this.defaultOfficer = Promise.resolve(officer);
+  }
+
   /** Signed in, with no profile. */
   createBorrower(phone = this.generatePhone()): Promise<UserClient> {
     return this.signIn(phone);
@@ -125,14 +150,13 @@ export class Scenario {
   }
 
   async uploadMissingPhotos(borrower: UserClient): Promise<void> {
-    const profile = await borrower.callRoute('getProfile', {});
     const { items } = await borrower.callRoute('listDocuments', {});
-    for (const slot of findMissingSlots(items, this.getToday())) {
-      await borrower.callRoute(
-        'uploadDocument',
-        {},
-        { rawBody: createPhotoForm(slot, await this.renderPhoto(slot, profile)) },
-      );
+    const slots = findMissingSlots(items, this.getToday());
+    if (!this.renderPhoto) return storeBlankPhotos(this.services, borrower.id, slots);
+    const profile = await borrower.callRoute('getProfile', {});
+    for (const slot of slots) {
+      const rawBody = createPhotoForm(slot, await this.renderPhoto(slot, profile));
+      await borrower.callRoute('uploadDocument', {}, { rawBody });
     }
   }
 

@@ -3,7 +3,7 @@ import { findChromium } from '../../dev/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
-  globalSetup: './support/global-setup.ts',
+  globalSetup: ['../support/require-postgres.ts', './support/global-setup.ts'],
   outputDir: '../../test-results',
   fullyParallel: true,
   forbidOnly: true,

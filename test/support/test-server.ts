@@ -5,7 +5,7 @@ import { ApiClient } from '../../dev/scenario/api-client';
 import { Scenario, type RenderPhoto } from '../../dev/scenario/scenario';
 import { createManualClock } from '../../dev/stand-ins/clock';
 import { createDevServices, type DevServices } from '../../dev/stand-ins/services';
-import { createTestDatabase } from './test-database';
+import { acquireTestDatabase } from './test-database';
 
 /** A Monday, within contact hours. */
 export const START_TIME = new Date('2027-01-11T10:00:00+07:00');
@@ -20,7 +20,7 @@ export interface TestServerOptions {
 /** Starts the real API on loopback, with a database and a clock of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { backend = process.env.TEST_BACKEND ?? 'postgres' } = options;
-  const testDatabase = backend === 'postgres' ? await createTestDatabase() : null;
+  const testDatabase = backend === 'postgres' ? await acquireTestDatabase() : null;
   const database = testDatabase
     ? createPostgresDatabase({
         url: testDatabase.url,
@@ -45,7 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       app.server.closeAllConnections();
       await app.close();
       await database.close();
-      await testDatabase?.drop();
+      await testDatabase?.release();
     },
   });
 }

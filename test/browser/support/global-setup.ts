@@ -1,9 +1,7 @@
 import { DEV_APP_DIRECTORY, runExpo } from '../../../dev/expo-cli';
-import { checkPostgresServer } from '../../../dev/postgres-server';
 import { API_PREFIX, WEB_BUILD_DIRECTORY } from './web-server';
 
 export default async function buildWebApp() {
-  await checkPostgresServer();
   if (process.env.APP_URL) return;
   await runExpo(['export', '--platform', 'web', '--clear', '--output-dir', WEB_BUILD_DIRECTORY], {
     projectDirectory: DEV_APP_DIRECTORY,
