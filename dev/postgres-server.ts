@@ -1,16 +1,15 @@
 import { Client, DatabaseError, escapeIdentifier, type QueryResultRow } from 'pg';
+import { SetupError } from './setup-error';
 
 const DEFAULT_DATABASE_URL = 'postgres://ponleu:ponleu@127.0.0.1:5432/ponleu_dev';
 const CREATE_ROLE_COMMAND = `sudo -u postgres psql -c "CREATE ROLE ponleu LOGIN CREATEDB PASSWORD 'ponleu'"`;
 const CONNECT_TIMEOUT_MS = 4000;
 
-/** A problem with the developer's machine. Entry points print its message without a stack trace. */
-export class SetupError extends Error {
-  override name = 'SetupError';
-}
-
 export function getDatabaseUrl(databaseName?: string): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const text = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(text))
+    throw new SetupError(`DATABASE_URL must be a URL, such as ${DEFAULT_DATABASE_URL}`);
+  const url = new URL(text);
   if (databaseName !== undefined) url.pathname = databaseName;
   return url.href;
 }
@@ -40,8 +39,16 @@ export async function runQuery<Row extends QueryResultRow>(
   }
 }
 
+/** Throws a SetupError unless the server accepts the login and lets it create databases. */
 export async function checkPostgresServer(): Promise<void> {
-  await runQuery(getDatabaseUrl('postgres'), 'select 1');
+  const roles = await runQuery(
+    getDatabaseUrl('postgres'),
+    'select from pg_roles where rolname = current_user and (rolcreatedb or rolsuper)',
+  );
+  if (roles.length === 0)
+    throw new SetupError(
+      'The role in DATABASE_URL may not create databases. Give it CREATEDB with ALTER ROLE.',
+    );
 }
 
 export async function hasDatabase(name: string): Promise<boolean> {

@@ -1,6 +1,6 @@
+import { createLogger } from '@ponleu/server/platform/monitoring/logger';
 import type { Services } from '@ponleu/server/platform/services';
 import type { Database } from '@ponleu/server/stores';
-import { pino } from 'pino';
 import type { MovableClock } from './clock';
 import { MemoryFileStore } from './memory-file-store';
 import { SmsRecorder } from './sms-recorder';
@@ -16,7 +16,7 @@ export function createDevServices(database: Database, clock: MovableClock): DevS
     clock,
     sms: new SmsRecorder(clock),
     files: new MemoryFileStore(),
-    logger: pino({ level: 'warn' }),
+    logger: createLogger('warn', process.stderr),
     // Whatever is reported is also logged.
     crashReporter: { reportError: () => undefined },
     authSecret: 'development-only-auth-secret-0123456789',

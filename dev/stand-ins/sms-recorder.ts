@@ -26,10 +26,14 @@ export class SmsRecorder implements SmsGateway {
     return this.messages.filter(({ to }) => to === phone);
   }
 
-  getLatestCode(phone: string): string {
-    const code = this.listMessages(phone)
+  findLatestCode(phone: string): string | undefined {
+    return this.listMessages(phone)
       .flatMap(({ text }) => /\d{6}/.exec(text) ?? [])
       .at(-1);
+  }
+
+  getLatestCode(phone: string): string {
+    const code = this.findLatestCode(phone);
     if (code === undefined) throw new Error(`No sign-in code was sent: phone=${phone}`);
     return code;
   }
