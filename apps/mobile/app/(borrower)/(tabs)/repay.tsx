@@ -1,0 +1,1 @@
+export { RepayScreen as default } from '@/components/repay/repay-screen';
