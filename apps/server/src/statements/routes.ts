@@ -1,3 +1,30 @@
+import { MAX_STATEMENT_BYTES } from '@ponleu/contract';
+import { errorCodes } from 'fastify';
 import type { Router } from '../platform/http/router';
+import { Refusal } from '../platform/refusal';
+import { dismissReceipt } from './dismiss-receipt';
+import { importStatement } from './import-statement';
+import { listReceipts } from './list-receipts';
 
-export function registerStatementRoutes(router: Router): void {}
+/** The body is the file's bytes, whatever content type the client declares. */
+function registerImportRoute(router: Router): void {
+  const { app } = router;
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  app.setErrorHandler((error) => {
+    const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
+    throw isTooLarge ? new Refusal('statement_too_large') : error;
+  });
+  router.addHandler(
+    'importStatement',
+    (context, { query }, { request: { body } }) =>
+      importStatement(context, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),
+    { bodyLimit: MAX_STATEMENT_BYTES },
+  );
+}
+
+export function registerStatementRoutes(router: Router): void {
+  router.addScope(registerImportRoute);
+  router.addHandler('listReceipts', listReceipts);
+  router.addCommand('dismissReceipt', dismissReceipt);
+}

@@ -1,0 +1,85 @@
+import { MAX_STATEMENT_BYTES } from '@ponleu/contract';
+import type { Cents } from '@ponleu/rules';
+import { Refusal } from '../../platform/refusal';
+import { parseAmount } from './amounts';
+import { createRowRefusal } from './cells';
+import { inferConventions } from './conventions';
+import { parseDetailsText } from './details-text';
+import { readCredit, type Credit } from './read-credit';
+import { classifyRow } from './row-kind';
+import {
+  checkRowLimit,
+  getCreditCell,
+  getRawCell,
+  iterateTableRows,
+  type TableRow,
+} from './table-rows';
+import { readTextRows } from './text-rows';
+import { isZipArchive, readWorkbookRows } from './workbook-rows';
+
+/** Keeps every sum of credits far below Number.MAX_SAFE_INTEGER. */
+const MAX_TOTAL_CENTS = 10 ** 13;
+
+export interface Statement {
+  credits: Credit[];
+  /** Rows of money out, totals and balances. */
+  skippedRowCount: number;
+}
+
+/** Figures without a label are a total only if they are the sum of the credits above them. */
+function isTotal(row: TableRow, totalCents: Cents): boolean {
+  return Object.values(parseAmount(getCreditCell(row))?.readings ?? {}).includes(totalCents);
+}
+
+function isContinuation(row: TableRow): boolean {
+  return (
+    row.cells.every((cell, index) => index === row.header.indexes.details || cell.trim() === '') &&
+    parseDetailsText(getRawCell(row, 'details')).direction === undefined
+  );
+}
+
+/** A statement that was converted from PDF continues a long details cell in the rows below it. */
+async function* joinContinuations(rows: AsyncIterable<TableRow>): AsyncGenerator<TableRow> {
+  let pending: TableRow | undefined;
+  let previousLine = 0;
+  for await (const row of rows) {
+    if (pending && row.line === previousLine + 1 && isContinuation(row)) {
+      const cells: string[] = pending.cells.map((cell, index) =>
+        index === row.header.indexes.details ? `${cell}\n${row.cells[index]}` : cell,
+      );
+      pending = { ...pending, cells };
+    } else {
+      if (pending) yield pending;
+      pending = row;
+    }
+    previousLine = row.line;
+  }
+  if (pending) yield pending;
+}
+
+/** Reads every credit of a CSV, tab-separated or xlsx file, or refuses the whole file. */
+export async function readStatement(bytes: Buffer): Promise<Statement> {
+  if (bytes.length > MAX_STATEMENT_BYTES) throw new Refusal('statement_too_large');
+  const sourceRows = isZipArchive(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
+  await checkRowLimit(sourceRows);
+  const conventions = await inferConventions(iterateTableRows(sourceRows));
+
+  const statement: Statement = { credits: [], skippedRowCount: 0 };
+  let totalCents = 0;
+  for await (const row of joinContinuations(iterateTableRows(sourceRows))) {
+    const details = parseDetailsText(getRawCell(row, 'details'));
+    const kind = classifyRow(row, details);
+    if (kind === 'note') continue;
+    const isSummary = kind === 'summary' || (kind === 'figures' && isTotal(row, totalCents));
+    const credit = isSummary ? null : readCredit(row, details, conventions);
+    if (!credit) {
+      statement.skippedRowCount += 1;
+      continue;
+    }
+    totalCents += credit.amountCents;
+    if (totalCents > MAX_TOTAL_CENTS)
+      throw createRowRefusal('statement_amount_unreadable', row, getCreditCell(row));
+    statement.credits.push(credit);
+  }
+  return statement;
+}
