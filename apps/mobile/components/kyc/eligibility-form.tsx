@@ -25,7 +25,7 @@ export function EligibilityForm({
   const { t } = useTranslation();
   const { formatFieldError } = useFormat();
   const { draft, updateDraft } = useKycDraft();
-  const { control, handleSubmit, formState } = useDraftForm(
+  const { control, handleSubmit, formState } = useDraftForm<EligibilityAnswers, EligibilityAnswers>(
     { resolver: zodResolver(eligibilitySchema), defaultValues: { dob: '', ...draft.eligibility } },
     (eligibility) => updateDraft({ eligibility }),
   );

@@ -5,6 +5,7 @@ import {
 } from '@ponleu/rules';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useProfile } from '@/hooks/use-kyc';
 import { useKycDraft } from '@/hooks/use-kyc-draft';
 import { useServerTime } from '@/hooks/use-server-time';
 import { isEligible } from '@/lib/kyc/eligibility';
@@ -13,6 +14,7 @@ import { IneligibleScreen } from './ineligible-screen';
 
 export function EligibilityScreen(): ReactNode {
   const { draft, updateDraft } = useKycDraft();
+  const { data: profile } = useProfile();
   const { today } = useServerTime();
   const [failedCriteria, setFailedCriteria] = useState<EligibilityCriterion[]>([]);
 
@@ -26,7 +28,8 @@ export function EligibilityScreen(): ReactNode {
   }
 
   if (!draft.isHydrated) return null;
-  if (draft.step !== null && isEligible(draft.eligibility, today)) return <Redirect href="/kyc" />;
+  const hasStartedWizard = draft.step !== null && isEligible(draft.eligibility, today);
+  if (profile || hasStartedWizard) return <Redirect href="/kyc" />;
   if (failedCriteria.length > 0)
     return (
       <IneligibleScreen failedCriteria={failedCriteria} onBack={() => setFailedCriteria([])} />
