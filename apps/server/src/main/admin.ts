@@ -4,6 +4,7 @@ import { registerMigrateCommand } from '../admin/migrate-command';
 import { registerRotatePhotoKeyCommand } from '../admin/rotate-photo-key-command';
 import { registerSignOutCommand } from '../admin/sign-out-command';
 import { registerStaffCommand } from '../admin/staff-command';
+import { registerVerifyCommand } from '../admin/verify-command';
 import { exitWithError } from './exit-with-error';
 
 const program = new Command('admin')
@@ -12,6 +13,7 @@ const program = new Command('admin')
 registerMigrateCommand(program);
 registerStaffCommand(program);
 registerSignOutCommand(program);
+registerVerifyCommand(program);
 registerRotatePhotoKeyCommand(program);
 registerImportStatementCommand(program);
 
