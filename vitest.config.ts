@@ -17,7 +17,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'postgres',
-          include: ['test/{api,postgres}/**/*.test.ts'],
+          include: ['test/{api,postgres,simulation}/**/*.test.ts'],
           globalSetup: ['test/support/require-postgres.ts'],
           env: { TEST_BACKEND: 'postgres' },
         },
