@@ -1,0 +1,54 @@
+import type { OwedRefund } from '@ponleu/contract';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkCard } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { ListScreen } from '@/components/ui/paged-list';
+import { Text } from '@/components/ui/text';
+import { useOwedRefunds } from '@/hooks/use-corrections';
+import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { goBack } from '@/lib/navigation';
+
+const RefundCard = memo(function RefundCard({ refund }: { refund: OwedRefund }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormat();
+  const { loanId, paymentRef, settledOn } = refund;
+  return (
+    <LinkCard onPress={() => router.push(`/staff/loans/${loanId}`)}>
+      <Row wrap justify="space-between">
+        <Text variant="strong">{refund.borrowerName}</Text>
+        <Text variant="section">{formatAmount(refund.refundDue)}</Text>
+      </Row>
+      <Text variant="small" color="muted">
+        {settledOn === null
+          ? paymentRef
+          : t('corrections.refunds.settled', { paymentRef, date: formatDate(settledOn) })}
+      </Text>
+    </LinkCard>
+  );
+});
+
+export function RefundsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const refunds = useOwedRefunds();
+  return (
+    <ListScreen
+      header={{
+        title: t('corrections.refunds.title'),
+        subtitle: t('corrections.refunds.subtitle'),
+        onBack: isWide ? undefined : goBack,
+      }}
+      query={refunds}
+      getKey={(refund) => refund.loanId}
+      renderItem={(refund) => <RefundCard refund={refund} />}
+      empty={{
+        icon: 'currency-exchange',
+        title: t('corrections.refunds.emptyTitle'),
+        message: t('corrections.refunds.emptyMessage'),
+      }}
+    />
+  );
+}
