@@ -25,6 +25,7 @@ export function buildAppConfig(assetDirectory: string): ExpoConfig {
       permissions: ['CAMERA', 'INTERNET', 'ACCESS_NETWORK_STATE', 'VIBRATE'],
       // Expo's template and libraries declare these by default.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,13 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { clearKycData } from '@/lib/kyc/clear-kyc-data';
+import { clearApplicationDrafts } from '@/lib/application/clear-drafts';
+import { pdfPrinter } from '@/lib/platform/pdf-printer';
 import { clearHomeCache } from '@/lib/query/home-cache';
 import { useSession } from '@/store/session';
+import { clearSupportDraft } from '@/store/support-draft';
 
 /** Holds the id of the one borrower who has data on this device. */
 const OWNER_STORAGE_KEY = 'ponleu.data-owner';
 
 async function clearBorrowerData(userId: string): Promise<void> {
-  await Promise.all([clearHomeCache(userId), clearKycData(userId)]);
+  clearSupportDraft(userId);
+  await Promise.all([clearHomeCache(userId), clearApplicationDrafts(userId)]);
+  pdfPrinter.clearCache();
   await AsyncStorage.removeItem(OWNER_STORAGE_KEY);
 }
 

@@ -57,6 +57,19 @@ export async function openApp(
   await page.getByRole('heading').first().waitFor();
 }
 
+/** Goes from the Welcome screen to the code screen, and returns its field. */
+export async function requestCodeThroughUi(page: Page, phone: string, language: Language = 'en') {
+  const t = loadTranslator(language);
+  await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
+  await page.getByRole('textbox', { name: t('common.terms.phone') }).fill(phone);
+  await page.getByRole('checkbox', { name: t('auth.phone.ownName') }).click();
+  await page.getByRole('button', { name: t('auth.phone.sendCode') }).click();
+
+  const smsCodeField = page.getByRole('textbox', { name: t('auth.code.label') });
+  await smsCodeField.waitFor();
+  return smsCodeField;
+}
+
 /**
  * Signs in from the Welcome screen, with a session of the page's own. A number gets one code a
  * minute, so advance the clock first if a UserClient has just signed in with the same credentials.
@@ -67,13 +80,7 @@ export async function signInThroughUi(
   language: Language = 'en',
 ) {
   const t = loadTranslator(language);
-  await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click();
-  await page.getByRole('textbox', { name: t('common.terms.phone') }).fill(phone);
-  await page.getByRole('checkbox', { name: t('auth.phone.ownName') }).click();
-  await page.getByRole('button', { name: t('auth.phone.sendCode') }).click();
-
-  const smsCodeField = page.getByRole('textbox', { name: t('auth.code.label') });
-  await smsCodeField.waitFor();
+  const smsCodeField = await requestCodeThroughUi(page, phone, language);
   await smsCodeField.fill(await readSmsCode());
   await expect(smsCodeField).toBeHidden();
   if (!generateTotp) return;

@@ -4,21 +4,12 @@ import type { CrashReporter, ReportedUser } from './crash-reporter';
 
 const REDACTED = '[REDACTED]';
 
-/** The clients attach a thrown value under these names. */
-const UNSAFE_METADATA_SECTIONS = [
-  'window onerror',
-  'unhandledrejection handler',
-  'unhandledRejection handler',
-  'promise rejection tracking',
-  'ErrorUtils globalHandler',
-  'notify()',
-  'error cause',
-];
-
 const PRIVACY_OPTIONS = {
   // Breadcrumbs record console output, URLs and the text of tapped controls.
   enabledBreadcrumbTypes: [],
   autoTrackSessions: false,
+  // Matches every metadata key except `user` and `role`. The clients copy thrown values there.
+  redactedKeys: [/^(?!(user|role)$)/],
   // Only the browser client has these three.
   collectUserIp: false,
   generateAnonymousId: false,
@@ -30,11 +21,11 @@ function redactEvent(event: Event, user: ReportedUser | null): void {
   // Any other message can quote a value, and no pattern can recognize a name.
   const hasSafeMessage =
     event.originalError instanceof ApiRefusal || event.originalError instanceof NetworkError;
-  for (const error of event.errors) {
-    if (!hasSafeMessage) error.errorMessage = REDACTED;
+  for (const [index, error] of event.errors.entries()) {
+    const isCause = index > 0;
+    if (isCause || !hasSafeMessage) error.errorMessage = REDACTED;
     for (const frame of error.stacktrace) frame.file &&= frame.file.replace(/\?.*/, '');
   }
-  for (const section of UNSAFE_METADATA_SECTIONS) event.clearMetadata(section);
   // Bugsnag fills an empty clientIp or user id with the sender's IP address.
   event.request = { clientIp: REDACTED };
   event.setUser(user?.id ?? REDACTED);
