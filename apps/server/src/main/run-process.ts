@@ -44,6 +44,10 @@ async function startApi(
     },
   });
   registerRequestMetrics(api, registry);
+  // Closing ends only idle connections. Without this, a busy one would stay open after its reply.
+  api.addHook('preClose', async () => {
+    api.server.keepAliveTimeout = 1;
+  });
   await api.listen({ host: settings.HOST, port: settings.PORT });
   return api;
 }
