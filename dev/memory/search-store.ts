@@ -15,10 +15,7 @@ function isAfter(left: SearchKey, right: SearchKey): boolean {
 
 export function createSearchStore(tables: MemoryTables): SearchStore {
   function findFullName(id: string): string | null {
-    const identity =
-      tables.findRow(profiles, ({ userId }) => userId === id) ??
-      tables.selectRows(applications, ({ userId }) => userId === id).at(-1);
-    return identity?.fullName ?? null;
+    return tables.findRow(profiles, ({ userId }) => userId === id)?.fullName ?? null;
   }
 
   return {

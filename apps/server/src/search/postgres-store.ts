@@ -11,16 +11,10 @@ const MAX_CODE_POINT = '\u{10ffff}';
 
 export function createSearchStore(connection: Connection): SearchStore {
   const isBorrower = eq(users.role, 'borrower');
-  const latestFrozenName = connection
-    .select({ fullName: applications.fullName })
-    .from(applications)
-    .where(eq(applications.userId, users.id))
-    .orderBy(desc(applications.submittedAt), desc(applications.id))
-    .limit(1);
   const selectBorrowers = connection
     .select({
       id: users.id,
-      fullName: sql<string | null>`coalesce(${profiles.fullName}, ${latestFrozenName})`,
+      fullName: profiles.fullName,
       phone: users.phone,
       isDeleted: sql<boolean>`${users.deletedAt} is not null`,
     })

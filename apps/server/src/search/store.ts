@@ -23,6 +23,6 @@ export interface SearchStore {
   findIdentityMatches(
     identity: Pick<Identity, 'idNumber' | 'abaAccountNo'>,
   ): Promise<IdentityMatch[]>;
-  /** By ID, without staff. The name is the profile's, or else the latest application's. */
+  /** By ID, without staff. */
   findBorrowers(ids: readonly string[]): Promise<Map<string, BorrowerSummary>>;
 }

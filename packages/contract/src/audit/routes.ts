@@ -38,6 +38,7 @@ export const AUDIT_ACTIONS = [
   'receipt_dismissed',
   'notice_dismissed',
   'contact_logged',
+  'call_outcome_recorded',
   'ticket_replied',
   'ticket_closed',
   'holiday_saved',

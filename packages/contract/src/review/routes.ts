@@ -50,7 +50,7 @@ const reviewSchema = z.object({
   earlierLoans: z.array(loanSchema).describe('Newest first'),
   previous: z
     .object({
-      application: applicationSchema,
+      application: staffApplicationSchema,
       changes: z.array(
         z.object({ field: z.enum(FROZEN_FIELDS), before: z.string(), after: z.string() }),
       ),
