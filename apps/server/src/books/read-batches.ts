@@ -1,6 +1,6 @@
 import type { BatchRequest } from './store';
 
-export const BATCH_SIZE = 500;
+export const BATCH_SIZE = 200;
 
 /** Reads a whole list in key order. A batch is loaded only when the caller asks for it. */
 export async function* readBatches<Row, Key>(
