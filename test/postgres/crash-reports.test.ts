@@ -55,7 +55,14 @@ test.for([
 ])('$failure is logged and reported without personal data', async ({ check, sqlState }) => {
   const { server, borrower, profile, logLines, privateValues, readReports } =
     await startMonitoredServer();
-  await runQuery(server.databaseUrl!, `alter table profiles add check (${check})`);
+  await runQuery(
+    server.databaseUrl!,
+    `alter table profiles add constraint injected_failure check (${check})`,
+  );
+  // Later tests reuse this database.
+  onTestFinished(async () => {
+    await runQuery(server.databaseUrl!, 'alter table profiles drop constraint injected_failure');
+  });
   expect((await borrower.getRefusal('saveProfile', { body: profile })).status).toBe(500);
 
   for (const output of [(await readReports()).join(), logLines.join()]) {

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { URI } from 'otpauth';
 import { expect, test } from 'vitest';
 import { UserClient } from '../../dev/scenario/user-client';
+import { createEmptyDatabase } from '../support/empty-database';
 import {
-  createEmptyDatabase,
   createSettings,
   runAdmin,
   runEntryPoint,

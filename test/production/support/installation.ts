@@ -2,10 +2,10 @@ import { createPostgresDatabase } from '@ponleu/server/platform/database/postgre
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../../dev/postgres-server';
 import { renderBlankPhoto, Scenario } from '../../../dev/scenario/scenario';
 import { createTickingClock } from '../../../dev/stand-ins/clock';
 import { createDevServices } from '../../../dev/stand-ins/services';
+import { createEmptyDatabase } from '../../support/empty-database';
 import { startHttpRecorder } from '../../support/http-recorder';
 import {
   createTemporaryDirectory,
@@ -17,13 +17,6 @@ import {
 import { SERVER_BUILD_DIRECTORY } from './require-build';
 
 export type Environment = Record<string, string>;
-
-export async function createEmptyDatabase() {
-  const name = `ponleu_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
-  onTestFinished(() => dropDatabase(name));
-  return getDatabaseUrl(name);
-}
 
 /** Every required setting, with a new database and photo directory, and no gateway listening. */
 export async function createSettings(overrides: Environment = {}) {

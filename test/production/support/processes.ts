@@ -1,7 +1,6 @@
+import getPort from 'get-port';
 import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -9,16 +8,8 @@ import { onTestFinished } from 'vitest';
 
 const POLL_INTERVAL_MS = 50;
 
-const assignedPorts = new Set<number>();
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  if (assignedPorts.has(port)) return findFreePort();
-  assignedPorts.add(port);
-  return port;
+export function findFreePort() {
+  return getPort({ host: '127.0.0.1', reserve: true });
 }
 
 export async function createTemporaryDirectory() {
