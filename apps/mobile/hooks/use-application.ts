@@ -1,9 +1,8 @@
-import type { Application } from '@ponleu/contract';
+import type { Application, Loan, RouteName, RouteReply } from '@ponleu/contract';
 import { isApplicationOpen } from '@ponleu/rules';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
 import { useCommand, type Command } from '@/hooks/use-command';
-import { clearApplicationDrafts } from '@/lib/application/clear-drafts';
 
 const OPEN_APPLICATION_POLL_INTERVAL_MS = 30_000;
 
@@ -22,47 +21,42 @@ export function useApplication(id: string): ApiQuery<'getApplication'> {
   );
 }
 
-// Each command caches its outcome, so the next screen does not wait for a refetch on a weak signal.
-
-export function useSubmitApplication(): Command<'submitApplication'> {
+/** Caches a command's outcome, so the next screen does not wait for a refetch on a weak signal. */
+function useCachingCommand<Name extends RouteName>(
+  name: Name,
+  cacheReply: (queryClient: QueryClient, reply: RouteReply<Name>) => void,
+): Command<Name> {
   const queryClient = useQueryClient();
-  const command = useCommand('submitApplication');
+  const command = useCommand(name);
   return {
     ...command,
     sendRequest: (request, onSuccess) =>
-      command.sendRequest(request, (application) => {
-        queryClient.setQueryData(getQueryKey(application.id), application);
-        onSuccess?.(application);
-        void clearApplicationDrafts(application.userId);
+      command.sendRequest(request, (reply) => {
+        cacheReply(queryClient, reply);
+        onSuccess?.(reply);
       }),
   };
+}
+
+function cacheApplication(queryClient: QueryClient, application: Application): void {
+  queryClient.setQueryData(getQueryKey(application.id), application);
+}
+
+function cacheSignature(queryClient: QueryClient, loan: Loan): void {
+  queryClient.setQueryData<Application>(
+    getQueryKey(loan.applicationId),
+    (application) => application && { ...application, status: 'offer_accepted' },
+  );
+}
+
+export function useSubmitApplication(): Command<'submitApplication'> {
+  return useCachingCommand('submitApplication', cacheApplication);
 }
 
 export function useAcceptOffer(): Command<'acceptOffer'> {
-  const queryClient = useQueryClient();
-  const command = useCommand('acceptOffer');
-  return {
-    ...command,
-    sendRequest: (request, onSuccess) =>
-      command.sendRequest(request, (loan) => {
-        queryClient.setQueryData<Application>(
-          getQueryKey(loan.applicationId),
-          (application) => application && { ...application, status: 'offer_accepted' },
-        );
-        onSuccess?.(loan);
-      }),
-  };
+  return useCachingCommand('acceptOffer', cacheSignature);
 }
 
 export function useDeclineOffer(): Command<'declineApplication'> {
-  const queryClient = useQueryClient();
-  const command = useCommand('declineApplication');
-  return {
-    ...command,
-    sendRequest: (request, onSuccess) =>
-      command.sendRequest(request, (application) => {
-        queryClient.setQueryData(getQueryKey(application.id), application);
-        onSuccess?.(application);
-      }),
-  };
+  return useCachingCommand('declineApplication', cacheApplication);
 }

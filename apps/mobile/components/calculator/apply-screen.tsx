@@ -45,6 +45,12 @@ export function ApplyScreen(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const header = { title: t('calculator.applyTitle'), onBack: goBack };
 
+  function closeSubmitSheet(): void {
+    setIsConfirming(false);
+    // A submission whose reply was lost may have succeeded.
+    void home.refetch({ cancelRefetch: false });
+  }
+
   if (!home.data || isScreenBlocked(block)) {
     return (
       <Screen {...header}>
@@ -69,9 +75,7 @@ export function ApplyScreen(): ReactNode {
     >
       {block && <BlockNotice block={block} />}
       <DraftCalculator creditLimitUsd={creditLimitUsd} />
-      {isConfirming && (
-        <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={() => setIsConfirming(false)} />
-      )}
+      {isConfirming && <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={closeSubmitSheet} />}
     </Screen>
   );
 }

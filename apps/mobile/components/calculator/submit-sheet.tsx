@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useSubmitApplication } from '@/hooks/use-application';
 import { useProfile } from '@/hooks/use-kyc';
+import { clearApplicationDrafts } from '@/lib/application/clear-drafts';
 import { useLoanDraft } from '@/store/loan-draft';
 
 interface SubmitSheetProps {
@@ -24,9 +25,10 @@ export function SubmitSheet({ creditLimitUsd, onClose }: SubmitSheetProps): Reac
   const quote = calculateQuote(createTerms(choice.amountUsd, choice.termMonths));
 
   function submitApplication(): void {
-    command.sendRequest({ body: choice }, ({ id }) => {
+    command.sendRequest({ body: choice }, ({ id, userId }) => {
       onClose();
       router.replace(`/application/${id}`);
+      void clearApplicationDrafts(userId);
     });
   }
 

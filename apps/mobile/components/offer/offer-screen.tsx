@@ -15,14 +15,21 @@ import { DeclineOfferSheet } from './decline-offer-sheet';
 import { OfferTerms } from './offer-terms';
 import { SignSheet } from './sign-sheet';
 
-function OpenOffer({ application, offer }: { application: Application; offer: Offer }): ReactNode {
+interface OpenOfferProps {
+  application: Application;
+  offer: Offer;
+  refetchApplication: () => Promise<unknown>;
+}
+
+function OpenOffer({ application, offer, refetchApplication }: OpenOfferProps): ReactNode {
   const { t } = useTranslation();
   const agreement = useOfferAgreement(application.id);
   const [openSheet, setOpenSheet] = useState<'sign' | 'decline' | null>(null);
 
-  function closeSignSheet(): void {
+  function closeSheet(): void {
     setOpenSheet(null);
-    // Signing may have been refused because the text changed.
+    // After a refusal or a lost reply, the status or the agreement's text may have changed.
+    void refetchApplication();
     void agreement.refetch();
   }
 
@@ -59,15 +66,11 @@ function OpenOffer({ application, offer }: { application: Application; offer: Of
           application={application}
           offer={offer}
           agreementSha256={agreement.data.sha256}
-          onClose={closeSignSheet}
+          onClose={closeSheet}
         />
       )}
       {openSheet === 'decline' && (
-        <DeclineOfferSheet
-          applicationId={application.id}
-          offer={offer}
-          onClose={() => setOpenSheet(null)}
-        />
+        <DeclineOfferSheet applicationId={application.id} offer={offer} onClose={closeSheet} />
       )}
     </Screen>
   );
@@ -86,5 +89,11 @@ export function OfferScreen({ id }: { id: string }): ReactNode {
     );
   }
   if (application.status !== 'approved' || !application.offer) return <ApplicationScreen id={id} />;
-  return <OpenOffer application={application} offer={application.offer} />;
+  return (
+    <OpenOffer
+      application={application}
+      offer={application.offer}
+      refetchApplication={query.refetch}
+    />
+  );
 }
