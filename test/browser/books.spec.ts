@@ -41,7 +41,7 @@ for (const { language, width } of [
     test('the books follow the chosen date', async ({ page, server }) => {
       const getBankLine = (credit: string) =>
         page.getByRole('group', {
-          name: t('books.lineLabel', { account: t('books.accounts.bank'), debit: '$0.00', credit }),
+          name: `${t('books.accounts.bank')}: ${credit}`,
         });
       const paymentEntry = page.getByRole('button', { name: '$10.50' });
       await openApp(page, await createBook(server), { path: '/staff/books', language });

@@ -52,7 +52,7 @@ export function BooksScreen(): ReactNode {
         title: t('navigation.destinations.books'),
         subtitle: t('books.subtitle'),
         onBack: isWide ? undefined : goBack,
-        actions: <ExportButton initialName="journal" />,
+        actions: isWide && <ExportButton isOnDark initialName="journal" />,
       }}
       query={journal}
       getKey={(entry) => entry.id}
@@ -69,6 +69,7 @@ export function BooksScreen(): ReactNode {
           <QueryView query={trialBalance}>
             {(data) => <TrialBalanceCard trialBalance={data} />}
           </QueryView>
+          {!isWide && <ExportButton initialName="journal" />}
           <Column gap="none">
             <Text variant="section" role="heading">
               {t('books.journal.title')}

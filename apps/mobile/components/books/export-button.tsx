@@ -2,23 +2,25 @@ import type { ExportName } from '@ponleu/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { ExportSheet } from './export-sheet';
 
-/** A header action that opens the export sheet. */
-export function ExportButton({ initialName }: { initialName: ExportName }): ReactNode {
+export function ExportButton({
+  initialName,
+  isOnDark,
+}: {
+  initialName: ExportName;
+  isOnDark?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
-  const button = {
-    icon: 'file-download',
-    label: t('books.export.title'),
-    onPress: () => setIsOpen(true),
-  } as const;
   return (
     <>
-      {isWide ? <Button {...button} variant="gold" /> : <IconButton {...button} isOnDark />}
+      <Button
+        variant={isOnDark ? 'gold' : 'secondary'}
+        icon="file-download"
+        label={t('books.export.title')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <ExportSheet initialName={initialName} onClose={() => setIsOpen(false)} />}
     </>
   );

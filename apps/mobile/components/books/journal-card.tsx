@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { AccountTable } from './account-table';
+import { AccountLines } from './account-lines';
 
 export const JournalCard = memo(function JournalCard({
   entry,
@@ -26,7 +26,7 @@ export const JournalCard = memo(function JournalCard({
       <Text variant="caption" color="muted">
         {[formatDateTime(entry.postedAt), bankTxnId].filter(Boolean).join(' · ')}
       </Text>
-      <AccountTable lines={entry.lines} />
+      <AccountLines lines={entry.lines} />
     </>
   );
   if (loanId === null) return <Card>{content}</Card>;

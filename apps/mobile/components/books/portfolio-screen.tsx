@@ -23,7 +23,7 @@ export function PortfolioScreen(): ReactNode {
       title={t('navigation.destinations.portfolio')}
       subtitle={portfolio && formatDate(portfolio.today)}
       onBack={isWide ? undefined : goBack}
-      actions={<ExportButton initialName="loans" />}
+      actions={isWide && <ExportButton isOnDark initialName="loans" />}
       figures={
         portfolio && [
           {
@@ -56,6 +56,7 @@ export function PortfolioScreen(): ReactNode {
           />
         )}
       </QueryView>
+      {!isWide && portfolio && <ExportButton initialName="loans" />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { AccountTable } from './account-table';
+import { AccountLines } from './account-lines';
 
 export function TrialBalanceCard({ trialBalance }: { trialBalance: TrialBalance }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function TrialBalanceCard({ trialBalance }: { trialBalance: TrialBalance 
           label={t(isBalanced ? 'books.balanced' : 'books.unbalanced')}
         />
       </Row>
-      <AccountTable lines={lines} total={{ debit: totalDebit, credit: totalCredit }} />
+      <AccountLines lines={lines} totals={{ debit: totalDebit, credit: totalCredit }} />
     </Card>
   );
 }

@@ -21,11 +21,16 @@ const RefundCard = memo(function RefundCard({ refund }: { refund: OwedRefund }):
         <Text variant="strong">{refund.borrowerName}</Text>
         <Text variant="section">{formatAmount(refund.refundDue)}</Text>
       </Row>
-      <Text variant="small" color="muted">
-        {settledOn === null
-          ? paymentRef
-          : t('corrections.refunds.settled', { paymentRef, date: formatDate(settledOn) })}
-      </Text>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="label" color="muted">
+          {paymentRef}
+        </Text>
+        {settledOn !== null && (
+          <Text variant="small" color="muted">
+            {t('loan.history.settled', { date: formatDate(settledOn) })}
+          </Text>
+        )}
+      </Row>
     </LinkCard>
   );
 });

@@ -88,12 +88,10 @@ export function StaffLoanScreen({ loanId }: { loanId: string }): ReactNode {
   return (
     <Screen
       isFullWidth
-      title={
-        query.data
-          ? t('corrections.titleWithRef', { paymentRef: query.data.paymentRef })
-          : t('corrections.title')
+      title={t('corrections.title')}
+      subtitle={
+        query.data?.borrower && `${query.data.paymentRef} · ${query.data.borrower.fullName}`
       }
-      subtitle={query.data?.borrower?.fullName}
       onBack={goBack}
       onRefresh={query.refetch}
     >
