@@ -50,7 +50,7 @@ export function EligibilityForm({
       }
     >
       <Card>
-        <Column>
+        <Column gap="lg">
           <Controller
             control={control}
             name="dob"

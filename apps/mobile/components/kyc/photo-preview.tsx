@@ -46,7 +46,7 @@ export function PhotoPreview({
       onBack={onRetake}
       footer={
         <Row wrap align="stretch">
-          <Button label={t('kyc.camera.retake')} variant="secondary" onPress={onRetake} />
+          <Button label={t('kyc.camera.retake')} variant="secondary" onPress={onRetake} fill />
           <Button
             label={t('kyc.camera.accept')}
             icon="check"

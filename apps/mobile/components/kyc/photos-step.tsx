@@ -72,6 +72,7 @@ export function PhotosStep({ states, goToStep }: StepProps & { states: SlotState
       <SlotList
         title={t('kyc.photos.statementsTitle')}
         hint={t('kyc.photos.statementsHint')}
+        hasShortLabels
         states={states.filter(({ slot }) => slot.kind === 'statement')}
         onSelect={selectSlot}
       />

@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useKycDraft } from '@/hooks/use-kyc-draft';
-import { useSlotLabel } from '@/hooks/use-slot-label';
 import type { SlotState } from '@/lib/kyc/slot-states';
 import { photoFiles } from '@/lib/platform/photo-files';
 import { UploadFailure, UploadProgress } from './upload-status';
@@ -35,15 +34,20 @@ function SlotThumbnail({ slot, status, photo }: SlotState): ReactNode {
   return <IconBadge name={kindIcons[slot.kind]} />;
 }
 
-export function SlotRow({ state, onPress }: { state: SlotState; onPress?: () => void }): ReactNode {
+interface SlotRowProps {
+  state: SlotState;
+  label: string;
+  onPress?: () => void;
+}
+
+export function SlotRow({ state, label, onPress }: SlotRowProps): ReactNode {
   const { t } = useTranslation();
-  const getSlotLabel = useSlotLabel();
-  const { slot, status, photo } = state;
+  const { status, photo } = state;
   const content = (
     <>
       <SlotThumbnail {...state} />
       <Column fill gap="none">
-        <Text variant="strong">{getSlotLabel(slot)}</Text>
+        <Text variant="strong">{label}</Text>
         {status === 'queued' ? (
           photo && <UploadProgress photo={photo} />
         ) : (

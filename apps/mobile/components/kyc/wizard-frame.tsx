@@ -38,7 +38,7 @@ export function WizardFrame({ step, goToStep, action, children }: WizardFramePro
       actions={<IconButton icon="close" label={t('kyc.finishLater')} onPress={goBack} isOnDark />}
       footer={
         <Row wrap align="stretch">
-          <Button label={t('common.back')} variant="secondary" onPress={stepBack} />
+          <Button label={t('common.back')} variant="secondary" onPress={stepBack} fill />
           <Button label={t('common.continue')} fill {...action} />
         </Row>
       }

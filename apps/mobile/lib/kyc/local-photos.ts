@@ -33,6 +33,12 @@ export function removeLocalPhoto(userId: string, photoId: string): void {
   photoFiles.deletePhoto(userId, photoId);
 }
 
+export function removeSentPhotos(userId: string): void {
+  for (const photo of listLocalPhotos(userId)) {
+    if (photo.status === 'sent') removeLocalPhoto(userId, photo.id);
+  }
+}
+
 /** Saves a photo in place of its slot's previous one, and queues it. Throws when storage is full. */
 export function addLocalPhoto(
   userId: string,
