@@ -121,3 +121,11 @@ test("signing out leaves the user's other session", async ({ server }) => {
   await first.client.callRoute('signOut', {});
   expect(await getAccessStatus(server, second.accessToken)).toBe(200);
 });
+
+test('a staff session ends 30 days after its authenticator code', async ({ server }) => {
+  const officer = await server.createStaff('officer');
+  server.advanceDays(29);
+  const refreshed = await refreshTokens(server, officer);
+  server.advanceDays(1);
+  await expect(refreshTokens(server, refreshed)).rejects.toThrow('status=401');
+});

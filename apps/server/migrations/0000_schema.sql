@@ -206,7 +206,7 @@ CREATE TABLE "loans" (
 	"payoff_cents" integer NOT NULL,
 	"next_change_on" date,
 	"outstanding_principal_cents" integer NOT NULL,
-	"refund_due_cents" integer NOT NULL,
+	"refund_due_cents" bigint NOT NULL,
 	"next_due_date" date,
 	"overdue_from" date,
 	"settled_on" date,

@@ -1,24 +1,21 @@
 import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
 import assert from 'node:assert';
 import { profiles } from '../borrowers/tables';
-import type { Connection } from '../platform/database/sql';
+import { batchCalls } from '../platform/batch-calls';
+import { matchAny, type Connection } from '../platform/database/sql';
 import { users } from '../users/tables';
 import type { AuthStore } from './store';
 import { authenticators, phoneChallenges, rateCounters, refreshTokens, sessions } from './tables';
 
 export function createAuthStore(connection: Connection): AuthStore {
-  const selectSessionUser = connection
-    .select({ id: users.id, role: users.role })
+  const selectSessionUsers = connection
+    .select({ sessionId: sessions.id, id: users.id, role: users.role })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(
-        eq(sessions.id, sql.placeholder('sessionId')),
-        isNull(users.disabledAt),
-        isNull(users.deletedAt),
-      ),
+      and(matchAny(sessions.id, 'sessionIds'), isNull(users.disabledAt), isNull(users.deletedAt)),
     )
-    .prepare('select_session_user');
+    .prepare('select_session_users');
   return {
     async lockChallenge(initial) {
       const [challenge] = await connection
@@ -47,7 +44,10 @@ export function createAuthStore(connection: Connection): AuthStore {
       assert(sum);
       return sum.count;
     },
-    findSessionUser: async (sessionId) => (await selectSessionUser.execute({ sessionId }))[0],
+    findSessionUser: batchCalls(async (sessionIds) => {
+      const rows = await selectSessionUsers.execute({ sessionIds });
+      return sessionIds.map((sessionId) => rows.find((row) => row.sessionId === sessionId));
+    }),
     async lockSession(id) {
       const [session] = await connection
         .select()

@@ -9,6 +9,7 @@ import type { SessionRecord } from './tables';
 
 const IDLE_TIMEOUT_MS = 365 * DAY_MS;
 const MAX_SESSION_AGE_MS = 730 * DAY_MS;
+const MAX_SECOND_FACTOR_AGE_MS = 30 * DAY_MS;
 const REFRESH_TOKEN_BYTES = 32;
 
 type TokenPair = RouteReply<'refreshTokens'>;
@@ -21,6 +22,12 @@ function getExpiry(createdAt: Date, now: Date): Date {
   return new Date(
     Math.min(now.getTime() + IDLE_TIMEOUT_MS, createdAt.getTime() + MAX_SESSION_AGE_MS),
   );
+}
+
+function isExpired({ expiresAt, secondFactorAt }: SessionRecord, now: Date): boolean {
+  if (secondFactorAt && now.getTime() >= secondFactorAt.getTime() + MAX_SECOND_FACTOR_AGE_MS)
+    return true;
+  return expiresAt <= now;
 }
 
 async function issueTokens(
@@ -62,7 +69,7 @@ export async function refreshSession(
   const { services, stores, now } = context;
   const token = await stores.auth.findRefreshToken(hashToken(refreshToken));
   const session = token && (await stores.auth.lockSession(token.sessionId));
-  if (!session || session.expiresAt <= now) throw new Refusal('not_signed_in');
+  if (!session || isExpired(session, now)) throw new Refusal('not_signed_in');
   if (![token.parentHash, token.tokenHash].includes(session.lastUsedTokenHash)) {
     services.logger.warn({ userId: session.userId }, 'Refresh token was reused');
     await stores.auth.deleteSession(session.id);

@@ -4,9 +4,9 @@ import { profiles } from '../borrowers/tables';
 import { loanEntries, loans } from '../loans/tables';
 import { messages } from '../messages/tables';
 import { paymentNotices } from '../notices/tables';
+import { batchCalls } from '../platform/batch-calls';
 import { createJsonRowCodec } from '../platform/database/json-row';
 import type { Connection } from '../platform/database/sql';
-import { requireFound } from '../platform/refusal';
 import { RECENT_MESSAGE_COUNT, type HomeRecords, type HomeStore } from './store';
 
 const profileCodec = createJsonRowCodec(profiles, ['fullName', 'kycStatus']);
@@ -78,12 +78,17 @@ function decodeHome([
 }
 
 export function createHomeStore(connection: Connection): HomeStore {
-  const selectHome = connection
+  const selectHomes = connection
     .select({ home: HOME_JSON })
-    .from(sql`(select ${sql.placeholder('userId')}::uuid) as borrower(id)`)
-    .prepare('select_home');
+    // As in matchAny, the subselect lets PostgreSQL reuse one plan.
+    .from(
+      sql`unnest((select ${sql.placeholder('userIds')}::uuid[])) with ordinality as borrower(id, index)`,
+    )
+    .orderBy(sql`borrower.index`)
+    .prepare('select_homes');
   return {
-    findHomeRecords: async (userId) =>
-      decodeHome(requireFound((await selectHome.execute({ userId }))[0]).home),
+    findHomeRecords: batchCalls(async (userIds) =>
+      (await selectHomes.execute({ userIds })).map(({ home }) => decodeHome(home)),
+    ),
   };
 }

@@ -3,6 +3,7 @@ import type { UserContext } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { changeLoans } from './ledger';
 import { checkAwaitingDisbursement, checkNotClaimedByOther } from './payout-checks';
+import { postDisbursement } from './post-disbursement';
 import { presentLoan } from './present-loan';
 import { resolveInstant } from './resolve-instant';
 
@@ -22,21 +23,6 @@ export function recordDisbursement(
         values: { date: localizeValue(loan.signedAt, formatDateTime) },
       });
     }
-    const amountCents = loan.principalCents;
-    ledger.bank.addTransaction({
-      status: 'disbursement',
-      loanId: loan.id,
-      bankTxnId,
-      amountCents,
-      occurredAt: sentAt,
-      statement: null,
-    });
-    const snapshot = ledger.applyChange(loan.id, {
-      journalKind: 'disbursement',
-      patch: { disbursedAt: sentAt, bankTxnId, claimedBy: null, claimedAt: null },
-      audit: { action: 'disbursement_recorded', details: { amountCents, bankTxnId } },
-      createMessage: () => ({ kind: 'loan_disbursed', amountCents }),
-    });
-    return presentLoan(snapshot);
+    return presentLoan(postDisbursement(ledger, loan.id, bankTxnId, sentAt));
   });
 }

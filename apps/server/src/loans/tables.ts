@@ -56,7 +56,7 @@ export const loans = pgTable(
 
     // These results change only with an entry, so they hold whether or not the nightly job ran.
     outstandingPrincipalCents: integer('outstanding_principal_cents').notNull(),
-    refundDueCents: integer('refund_due_cents').notNull(),
+    refundDueCents: bigint('refund_due_cents', { mode: 'number' }).notNull(),
     nextDueDate: date('next_due_date'),
     overdueFrom: date('overdue_from'),
     settledOn: date('settled_on'),
