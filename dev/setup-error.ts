@@ -2,3 +2,8 @@
 export class SetupError extends Error {
   override name = 'SetupError';
 }
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}

@@ -5,7 +5,7 @@ import { program } from 'commander';
 import type { ChildProcess } from 'node:child_process';
 import { registerDevRoutes } from '../controls/routes';
 import { DEV_APP_DIRECTORY, spawnExpo } from '../expo-cli';
-import { SetupError } from '../setup-error';
+import { exitWithError } from '../setup-error';
 import { openFakeBackend, openPostgresBackend } from './backend';
 import { findLanAddress, readFreePort } from './network';
 import { printSms, printStartupSummary } from './terminal';
@@ -67,7 +67,4 @@ await program
   .option('--no-app', 'run only the API and the worker')
   .action(startDev)
   .parseAsync()
-  .catch((error: unknown) => {
-    console.error(error instanceof SetupError ? error.message : error);
-    process.exit(1);
-  });
+  .catch(exitWithError);
