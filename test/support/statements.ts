@@ -12,7 +12,7 @@ const DEFAULT_CREDIT = {
   sender: 'SAMPLE DARA (000 246 810)',
 };
 
-export type CreditInput = Partial<typeof DEFAULT_CREDIT>;
+type CreditInput = Partial<typeof DEFAULT_CREDIT>;
 
 /** A statement with ABA's columns and wording. */
 export function buildStatement(credits: CreditInput[], delimiter = ',') {

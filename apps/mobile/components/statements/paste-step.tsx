@@ -31,16 +31,13 @@ export function PasteStep({ text, onChangeText, onPreviewed }: PasteStepProps): 
       subtitle={t('statements.subtitle')}
       onBack={isWide ? undefined : goBack}
       footer={
-        <>
-          <ErrorBanner error={text === '' ? null : preview.error} />
-          <Button
-            label={t('statements.paste.preview')}
-            onPress={() => preview.sendText(text, onPreviewed)}
-            disabled={text.trim() === ''}
-            isPending={preview.isPending}
-            needsConnection
-          />
-        </>
+        <Button
+          label={t('statements.paste.preview')}
+          onPress={() => preview.sendText(text, onPreviewed)}
+          disabled={text.trim() === ''}
+          isPending={preview.isPending}
+          needsConnection
+        />
       }
     >
       <Card title={t('statements.paste.title')}>
@@ -64,6 +61,7 @@ export function PasteStep({ text, onChangeText, onPreviewed }: PasteStepProps): 
             style={styles.input}
           />
         )}
+        {text !== '' && <ErrorBanner error={preview.error} />}
         {text !== '' && (
           <Button
             variant="text"

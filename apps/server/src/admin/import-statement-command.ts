@@ -67,19 +67,25 @@ function printReport({ isCommitted, totals, skippedRowCount, rows }: StatementRe
   );
 }
 
+async function runImport(path: string, { commit }: { commit: boolean }): Promise<void> {
+  const bytes = await readStatementFile(path);
+  const printProgress = createProgressPrinter(commit ? 'Imported' : 'Checked');
+  const rows: StatementRow[] = [];
+  const onBatch = (batchRows: StatementRow[], creditCount: number): void => {
+    rows.push(...batchRows);
+    printProgress(rows.length, creditCount);
+  };
+  const summary = await runWithServices((services) =>
+    importStatement(createContext(services), bytes, { commit, onBatch }),
+  );
+  printReport({ ...summary, rows });
+}
+
 export function registerImportStatementCommand(program: Command): void {
   program
     .command('import-statement')
     .description('preview a bank statement, or post its credits with --commit')
     .argument('<file>', 'a CSV, tab-separated or xlsx file')
     .option('--commit', 'post the credits; safe to repeat', false)
-    .action(async (path: string, { commit }: { commit: boolean }) => {
-      const bytes = await readStatementFile(path);
-      const onProgress = createProgressPrinter(commit ? 'Imported' : 'Checked');
-      printReport(
-        await runWithServices((services) =>
-          importStatement(createContext(services), bytes, { commit, onProgress }),
-        ),
-      );
-    });
+    .action(runImport);
 }

@@ -5,7 +5,7 @@ import type { BankTransactionRecord, LoanRecord } from '../loans/tables';
 import type { IdentifiedCredit } from './identify-credits';
 import { getReceivedOn, type Credit } from './reader/read-credit';
 
-export interface Duplicate {
+interface Duplicate {
   reason: DuplicateReason;
   /** For the placeholders in the reason's explanation. */
   values?: TextValues;

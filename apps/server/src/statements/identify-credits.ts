@@ -6,6 +6,8 @@ import { findPaymentRefs } from './references';
 const SYNTHETIC_ID_PREFIX = 'NOID-';
 const FINGERPRINT_LENGTH = 16;
 
+type Occurrence = Pick<Credit, 'line' | 'amountCents' | 'currency'>;
+
 export interface IdentifiedCredit {
   credit: Credit;
   /** The bank's ID, or else a synthetic one. */
@@ -13,7 +15,7 @@ export interface IdentifiedCredit {
   /** The well-formed references in the remark. */
   paymentRefs: string[];
   /** An earlier credit in the same file that has this bank ID. */
-  firstOccurrence?: Credit;
+  firstOccurrence?: Occurrence;
 }
 
 export function isSyntheticId(bankTxnId: string): boolean {
@@ -39,7 +41,7 @@ function calculateFingerprint(credit: Credit): string {
  * them adds nothing.
  */
 export function createCreditIdentifier(): (credit: Credit) => IdentifiedCredit {
-  const firstOccurrences = new Map<string, Credit>();
+  const firstOccurrences = new Map<string, Occurrence>();
   const occurrenceCounts = new Map<string, number>();
 
   function generateSyntheticId(credit: Credit): string {
@@ -53,7 +55,8 @@ export function createCreditIdentifier(): (credit: Credit) => IdentifiedCredit {
     const bankTxnId = credit.bankTxnId ?? generateSyntheticId(credit);
     const key = normalizeBankTxnId(bankTxnId);
     const firstOccurrence = firstOccurrences.get(key);
-    if (!firstOccurrence) firstOccurrences.set(key, credit);
+    const { line, amountCents, currency } = credit;
+    if (!firstOccurrence) firstOccurrences.set(key, { line, amountCents, currency });
     return { credit, bankTxnId, paymentRefs: findPaymentRefs(credit.remark), firstOccurrence };
   };
 }

@@ -1,19 +1,31 @@
 import type { StatementOutcome, StatementReport, StatementRow } from '@ponleu/contract';
-import { formatDecimal, parseCents, sumBy } from '@ponleu/rules';
+import { formatDecimal, parseCents } from '@ponleu/rules';
 import { hash } from 'node:crypto';
 import { recordAudit } from '../audit/record-audit';
 import { runInTransaction, type Context } from '../platform/context';
 import { createCreditIdentifier, type IdentifiedCredit } from './identify-credits';
 import { importBatch } from './import-batch';
-import { readStatement } from './reader/read-statement';
+import { readStatement, type Statement } from './reader/read-statement';
 
 /** Credits per transaction. A batch holds the locks of its loans until it commits. */
-export const IMPORT_BATCH_SIZE = 250;
+export const IMPORT_BATCH_SIZE = 100;
 
-export interface ImportOptions {
+type ImportSummary = Omit<StatementReport, 'rows'>;
+
+interface ImportOptions {
   commit: boolean;
-  /** Called after each batch. */
-  onProgress?: (doneCount: number, creditCount: number) => void;
+  /** Receives the rows of each batch, in file order, with the number of credits in the file. */
+  onBatch: (rows: StatementRow[], creditCount: number) => void;
+}
+
+async function* iterateBatches(statement: Statement): AsyncGenerator<IdentifiedCredit[]> {
+  const identifyCredit = createCreditIdentifier();
+  const batch: IdentifiedCredit[] = [];
+  for await (const credit of statement.iterateCredits()) {
+    batch.push(identifyCredit(credit));
+    if (batch.length === IMPORT_BATCH_SIZE) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
 }
 
 function commitBatch(context: Context, batch: IdentifiedCredit[]): Promise<StatementRow[]> {
@@ -24,40 +36,37 @@ function commitBatch(context: Context, batch: IdentifiedCredit[]): Promise<State
   });
 }
 
-function calculateTotals(rows: StatementRow[]): StatementReport['totals'] {
-  const calculateTotal = (outcome: StatementOutcome): { count: number; amount: string } => {
-    const selected = rows.filter((row) => row.outcome === outcome);
-    const cents = sumBy(selected, (row) => (row.currency === 'USD' ? parseCents(row.amount) : 0));
-    return { count: selected.length, amount: formatDecimal(cents) };
-  };
-  return {
-    matched: calculateTotal('matched'),
-    unmatched: calculateTotal('unmatched'),
-    duplicate: calculateTotal('duplicate'),
-  };
+function createTotal(): ImportSummary['totals'][StatementOutcome] {
+  return { count: 0, amount: formatDecimal(0) };
+}
+
+function addToTotals(totals: ImportSummary['totals'], rows: StatementRow[]): void {
+  for (const { outcome, amount, currency } of rows) {
+    const total = totals[outcome];
+    total.count += 1;
+    if (currency === 'USD')
+      total.amount = formatDecimal(parseCents(total.amount) + parseCents(amount));
+  }
 }
 
 /**
- * Previews or posts a statement. The whole file is read first, so a refused file posts nothing.
- * Each batch commits on its own: after a failure, importing the file again posts the rest.
+ * Previews or posts a statement. The whole file is validated first, so a refused file posts
+ * nothing. Each batch commits on its own: after a failure, importing the file again posts the rest.
  */
 export async function importStatement(
   context: Context,
   bytes: Buffer,
-  { commit, onProgress }: ImportOptions,
-): Promise<StatementReport> {
-  const { credits, skippedRowCount } = await readStatement(bytes);
-  const identifyCredit = createCreditIdentifier();
-  const rows: StatementRow[] = [];
-  while (rows.length < credits.length) {
-    const batch = credits.slice(rows.length, rows.length + IMPORT_BATCH_SIZE).map(identifyCredit);
-    const batchRows = commit
+  { commit, onBatch }: ImportOptions,
+): Promise<ImportSummary> {
+  const statement = await readStatement(bytes);
+  const totals = { matched: createTotal(), unmatched: createTotal(), duplicate: createTotal() };
+  for await (const batch of iterateBatches(statement)) {
+    const rows = commit
       ? await commitBatch(context, batch)
       : await importBatch(context, batch, { preview: true });
-    rows.push(...batchRows);
-    onProgress?.(rows.length, credits.length);
+    addToTotals(totals, rows);
+    onBatch(rows, statement.creditCount);
   }
-  const totals = calculateTotals(rows);
   if (commit) {
     const details = {
       fileSha256: hash('sha256', bytes),
@@ -69,5 +78,5 @@ export async function importStatement(
       recordAudit(transaction, { action: 'statement_imported', details }),
     );
   }
-  return { isCommitted: commit, totals, skippedRowCount, rows };
+  return { isCommitted: commit, totals, skippedRowCount: statement.skippedRowCount };
 }

@@ -15,7 +15,7 @@ const REASONS_BY_REFUSAL: Partial<Record<RefusalCode, UnmatchedReason>> = {
   received_at_out_of_range: 'before_disbursement',
 };
 
-export interface CreditMatch {
+interface CreditMatch {
   /** The loans that the remark names. */
   loans: LoanRecord[];
   /** One of them has a payment with the credit's amount and date that an officer identified. */

@@ -1,10 +1,10 @@
-import { MAX_STATEMENT_BYTES } from '@ponleu/contract';
+import { MAX_STATEMENT_BYTES, type StatementReport } from '@ponleu/contract';
 import { errorCodes } from 'fastify';
 import type { Router } from '../platform/http/router';
 import { Refusal } from '../platform/refusal';
 import { dismissReceipt } from './dismiss-receipt';
-import { importStatement } from './import-statement';
 import { listReceipts } from './list-receipts';
+import { importAndRenderReport } from './render-report';
 
 /** The body is the file's bytes, whatever content type the client declares. */
 function registerImportRoute(router: Router): void {
@@ -17,8 +17,13 @@ function registerImportRoute(router: Router): void {
   });
   router.addHandler(
     'importStatement',
-    (context, { query }, { request: { body } }) =>
-      importStatement(context, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),
+    async (context, { query }, { request, reply }) => {
+      const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+      const json = await importAndRenderReport(context, bytes, query.commit);
+      reply.type('application/json; charset=utf-8');
+      // Fastify sends a stream as it is, and this one holds the serialized report.
+      return json as unknown as StatementReport;
+    },
     { bodyLimit: MAX_STATEMENT_BYTES },
   );
 }

@@ -57,7 +57,10 @@ export function formatLocalTime(epochMs: number | null) {
 }
 
 export async function readCredits(file: string | Buffer) {
-  return (await readStatement(Buffer.from(file))).credits;
+  const statement = await readStatement(Buffer.from(file));
+  const credits = [];
+  for await (const credit of statement.iterateCredits()) credits.push(credit);
+  return credits;
 }
 
 export async function summarizeCredits(file: string | Buffer) {
@@ -74,7 +77,7 @@ export async function readRefusal(file: string | Buffer) {
 }
 
 /** `serial` is a number with a date format. `xml` is a whole cell element. */
-export type WorkbookCell = string | number | { serial: number } | { xml: string };
+type WorkbookCell = string | number | { serial: number } | { xml: string };
 
 function formatCellXml(cell: WorkbookCell, address: string) {
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;

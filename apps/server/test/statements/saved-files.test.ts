@@ -39,6 +39,7 @@ describe('a statement gives the same credits', () => {
         BANK_HEADER,
         ...BANK_ROWS.map((cells) => [...cells, '']),
       ]),
+      'with CRLF after quoted cells': formatTable(TABLE, { newline: '\r\n', quotes: true }),
       'with mixed line ends': CSV.replace('\n', '\r').replace('\n', '\r\n'),
       'with a byte-order mark': `\ufeff${CSV}`,
       "as Excel's Unicode text": Buffer.from(

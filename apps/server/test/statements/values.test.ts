@@ -73,7 +73,6 @@ describe('amounts', () => {
     '20.505.5',
     '1,23,4',
     '0.125',
-    '1.78E+01',
     '20 30',
     '-20 CR',
     '999999999999',
@@ -99,6 +98,10 @@ describe('amounts', () => {
     ['35.500', '5.25', '35.50 USD'],
   ])('%s in a file that also has %s is %s', async (text, other, expected) => {
     expect((await readAmounts(buildAmountFile(text, other)))[0]).toBe(expected);
+  });
+
+  test('scientific notation that may have lost cents is refused', async () => {
+    expect((await readRefusal(buildAmountFile('1.78E+01'))).code).toBe('statement_amount_rounded');
   });
 
   test('a Dr/Cr column gives the direction', async () => {
@@ -199,7 +202,7 @@ describe('dates', () => {
 });
 
 describe('bank IDs', () => {
-  test.each(['1.23457E+15', '1,23457E+15', '1E+16', '#REF!'])(
+  test.each(['1.23457E+15', '1,23457E+15', '1E+16', '4711.00', '4,711', '#REF!'])(
     '%s is refused as damaged',
     async (value) => {
       expect(await readRefusal(`${PLAIN_HEADER}\n2027-03-02,5,x,"${value}"`)).toEqual({

@@ -54,6 +54,11 @@ export const statementRefusals = {
     en: 'Line {{line}}: the amount “{{value}}” cannot be read. Write it in dollars and cents, such as 35.50.',
     km: 'បន្ទាត់ទី {{line}}៖ មិនអាចអានចំនួនទឹកប្រាក់ «{{value}}» បានទេ។ សូមសរសេរជាដុល្លារ និងសេន ដូចជា 35.50។',
   },
+  statement_amount_rounded: {
+    status: 422,
+    en: 'Line {{line}}: the amount “{{value}}” is in scientific notation, which may have rounded off its cents. Format that column with two decimal places.',
+    km: 'បន្ទាត់ទី {{line}}៖ ចំនួនទឹកប្រាក់ «{{value}}» សរសេរជាទម្រង់វិទ្យាសាស្ត្រ ដែលអាចបង្គត់សេនចោល។ សូមកំណត់ជួរឈរនោះឱ្យមានទសភាគពីរខ្ទង់។',
+  },
   statement_amount_ambiguous: {
     status: 422,
     en: 'Line {{line}}: the amount “{{value}}” is ambiguous, because its separator could mark thousands or decimals. Write it with two decimal places.',

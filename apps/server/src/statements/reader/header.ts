@@ -14,7 +14,7 @@ const COLUMN_TITLES = {
   amount: 'amount transactionamount amountreceived amountpaid ចំនួនទឹកប្រាក់ ទឹកប្រាក់',
   direction: 'drcr crdr debitcredit creditdebit dc inout direction type transactiontype',
   bankTxnId:
-    'transactionid banktransactionid banktxnid txnid transid trxid transactionno transactionnumber bankid bankreference bankref លេខប្រតិបត្តិការ លេខប្រតិបត្តិការធនាគារ',
+    'transactionid banktransactionid banktxnid txnid transid trxid transactionno transactionnumber transactionreference transactionref bankid bankreference bankref លេខប្រតិបត្តិការ លេខប្រតិបត្តិការធនាគារ',
   reference:
     'paymentreference paymentref loanreference loanref reference ref referenceno refno referencenumber លេខយោង',
   remark: 'remark remarks memo កំណត់សម្គាល់',

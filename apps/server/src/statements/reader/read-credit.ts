@@ -12,8 +12,9 @@ import { getCell, getRawCell, type TableRow } from './table-rows';
 const MAX_REMARK_LENGTH = 500;
 
 const PLACEHOLDER_ID_PATTERN = /^(?:[\p{Pd}0?.]*|#?n\/?a|none|null|nil|unknown|pending)$/iu;
-/** Scientific notation, a spreadsheet's error value, or bytes that could not be decoded. */
-const DAMAGED_ID_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$|^#+$|^#.*[!?]$|\ufffd/i;
+/** A spreadsheet's number format (1.2E+15, 123.00, 1,234) or error value, or undecodable bytes. */
+const DAMAGED_ID_PATTERN =
+  /^\d(?:[.,]\d+E\+?|E\+)\d+$|^\d+[.,]00?$|^\d{1,3}(?:,\d{3})+(?:\.00)?$|^#+$|^#.*[!?]$|\ufffd/i;
 
 export interface Credit extends TransferDetails {
   line: number;

@@ -2,8 +2,8 @@ import { MAX_STATEMENT_BYTES } from '@ponleu/contract';
 import type { Cents } from '@ponleu/rules';
 import { Refusal } from '../../platform/refusal';
 import { parseAmount } from './amounts';
-import { createRowRefusal } from './cells';
-import { inferConventions } from './conventions';
+import { createRowRefusal, type SourceRow } from './cells';
+import { inferConventions, type Conventions } from './conventions';
 import { parseDetailsText } from './details-text';
 import { readCredit, type Credit } from './read-credit';
 import { classifyRow } from './row-kind';
@@ -21,7 +21,9 @@ import { isZipArchive, readWorkbookRows } from './workbook-rows';
 const MAX_TOTAL_CENTS = 10 ** 13;
 
 export interface Statement {
-  credits: Credit[];
+  /** Parses the file again on each call, so that the credits are never all in memory. */
+  iterateCredits(): AsyncGenerator<Credit>;
+  creditCount: number;
   /** Rows of money out, totals and balances. */
   skippedRowCount: number;
 }
@@ -57,29 +59,42 @@ async function* joinContinuations(rows: AsyncIterable<TableRow>): AsyncGenerator
   if (pending) yield pending;
 }
 
-/** Reads every credit of a CSV, tab-separated or xlsx file, or refuses the whole file. */
-export async function readStatement(bytes: Buffer): Promise<Statement> {
-  if (bytes.length > MAX_STATEMENT_BYTES) throw new Refusal('statement_too_large');
-  const sourceRows = isZipArchive(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
-  await checkRowLimit(sourceRows);
-  const conventions = await inferConventions(iterateTableRows(sourceRows));
-
-  const statement: Statement = { credits: [], skippedRowCount: 0 };
+/** Yields null for each row of money out, total or balance. */
+async function* parseTransactions(
+  rows: Iterable<SourceRow>,
+  conventions: Conventions,
+): AsyncGenerator<Credit | null> {
   let totalCents = 0;
-  for await (const row of joinContinuations(iterateTableRows(sourceRows))) {
+  for await (const row of joinContinuations(iterateTableRows(rows))) {
     const details = parseDetailsText(getRawCell(row, 'details'));
     const kind = classifyRow(row, details);
     if (kind === 'note') continue;
     const isSummary = kind === 'summary' || (kind === 'figures' && isTotal(row, totalCents));
     const credit = isSummary ? null : readCredit(row, details, conventions);
-    if (!credit) {
-      statement.skippedRowCount += 1;
-      continue;
-    }
-    totalCents += credit.amountCents;
+    totalCents += credit?.amountCents ?? 0;
     if (totalCents > MAX_TOTAL_CENTS)
       throw createRowRefusal('statement_amount_unreadable', row, getCreditCell(row));
-    statement.credits.push(credit);
+    yield credit;
   }
-  return statement;
+}
+
+/** Validates every row of a CSV, tab-separated or xlsx file, or refuses the whole file. */
+export async function readStatement(bytes: Buffer): Promise<Statement> {
+  if (bytes.length > MAX_STATEMENT_BYTES) throw new Refusal('statement_too_large');
+  const rows = isZipArchive(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
+  await checkRowLimit(rows);
+  const conventions = await inferConventions(iterateTableRows(rows));
+  let creditCount = 0;
+  let skippedRowCount = 0;
+  for await (const credit of parseTransactions(rows, conventions)) {
+    if (credit) creditCount += 1;
+    else skippedRowCount += 1;
+  }
+  return {
+    async *iterateCredits() {
+      for await (const credit of parseTransactions(rows, conventions)) if (credit) yield credit;
+    },
+    creditCount,
+    skippedRowCount,
+  };
 }

@@ -30,6 +30,8 @@ function readCurrencyCell(row: TableRow): string | undefined {
 function readAmountCell(row: TableRow, text: string, conventions: Conventions): CellAmount {
   if (isBlankAmount(text)) return { amountCents: 0 };
   const amount = parseAmount(text);
+  if (!amount && /\dE\+\d/i.test(text))
+    throw createRowRefusal('statement_amount_rounded', row, text);
   if (!amount) throw createRowRefusal('statement_amount_unreadable', row, text);
   // Where the row names two currencies, the other one wins, so that it is not posted as dollars.
   const currencies = [amount.currency, readCurrencyCell(row), row.header.currency].filter(Boolean);

@@ -7,7 +7,7 @@ import { hasSummaryWord, isSummaryLabel, resemblesTransaction } from './row-shap
 import { getCell, getCreditCell, type TableRow } from './table-rows';
 
 /** 'summary' is a labelled total or balance. 'figures' has amounts and nothing else. */
-export type RowKind = 'transaction' | 'summary' | 'figures' | 'note';
+type RowKind = 'transaction' | 'summary' | 'figures' | 'note';
 
 function hasTransactionId(row: TableRow, details: DetailsText): boolean {
   if (details.bankTxnId !== '' || details.direction !== undefined) return true;

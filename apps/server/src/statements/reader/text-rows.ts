@@ -7,7 +7,7 @@ import { DELIMITERS, hasDateAndAmount } from './row-shapes';
 
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 const HEADER_SEARCH_ROWS = 200;
-const ROWS_PER_CHUNK = 1000;
+const ROWS_PER_CHUNK = 100;
 /** A longer line is not a row of a statement, and splitting it could exhaust the memory. */
 const OVERSIZED_LINE_PATTERN = /\n[^\n]{200000}/;
 
@@ -21,7 +21,11 @@ function findDelimiter(text: string): string {
   const declared = /^"?sep=(.)/i.exec(text)?.[1];
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of declared ? [declared, ...DELIMITERS] : DELIMITERS) {
-    const { data } = Papa.parse<string[]>(start, { delimiter, preview: HEADER_SEARCH_ROWS });
+    const { data } = Papa.parse<string[]>(start, {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROWS,
+    });
     if (data.some((cells, index) => parseHeader({ line: index + 1, cells }))) return delimiter;
   }
   throw new Refusal('statement_header_missing');
@@ -56,9 +60,12 @@ function* parseRows(text: string, delimiter: string): Generator<SourceRow> {
 
 /** Each iteration parses the text again, so the rows are never all in memory. */
 export function readTextRows(bytes: Uint8Array): Iterable<SourceRow> {
-  // Files that were joined have a byte-order mark at each joint.
+  // Files that were joined have a byte-order mark at each joint. The CR of a CRLF stays as trailing
+  // whitespace, so an ordinary file is not copied.
   const text = removeQuotePadding(
-    legacyHookDecode(bytes).replace(/\r\n?/g, '\n').replaceAll('\ufeff', ''),
+    legacyHookDecode(bytes)
+      .replace(/\r(?!\n)/g, '\n')
+      .replaceAll('\ufeff', ''),
   ).trimEnd();
   if (text === '') throw new Refusal('statement_empty');
   const delimiter = findDelimiter(text);
