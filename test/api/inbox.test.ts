@@ -30,7 +30,7 @@ test('a short payment states the shortfall and the cost of each further day', as
   await server.recordPayment(loan, '10.00');
   const [message] = await listInbox(borrower);
   expect(message.body).toBe(
-    'Thank you. We received $10.00 on 12 February 2027. That leaves $43.25 to repay. ' +
+    'Thank you. We received $10.00 on 12 February 2027. That leaves $43.25 to repay.\n\n' +
       'Of that, $7.75 is past its due date. ' +
       'If it is not paid before 14 February 2027, a late fee of $2.00 is added on that day. ' +
       "Each further day adds $1.00, up to your loan's late-fee limit.",

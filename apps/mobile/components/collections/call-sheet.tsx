@@ -66,7 +66,7 @@ export function CallSheet({
       hasUnsavedNote={isDirty}
     >
       <OverdueSummary loan={loan} />
-      <Banner icon="call" message={t('collections.callLogged', { phone: formatPhone(phone) })} />
+      <Banner icon="call" title={formatPhone(phone)} message={t('collections.callLogged')} />
       <FormTextField
         control={control}
         name="outcome"

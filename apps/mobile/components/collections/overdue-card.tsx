@@ -2,10 +2,12 @@ import type { OverdueLoan } from '@ponleu/contract';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Divider, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
+import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/store/session';
 import { ContactEntry } from './contact-entry';
@@ -37,23 +39,12 @@ function BlockNotice({ loan }: { loan: OverdueLoan }): ReactNode {
   );
 }
 
-export const OverdueCard = memo(function OverdueCard({
-  loan,
-  onOpenSheet,
-}: OverdueCardProps): ReactNode {
+function ContactActions({ loan, onOpenSheet }: OverdueCardProps): ReactNode {
   const { t } = useTranslation();
   const isOfficer = useSession((state) => state.user?.role === 'officer');
   const isBlocked = loan.contactBlock !== null || loan.isBorrowerDeleted;
   return (
-    <Card>
-      <OverdueSummary loan={loan} />
-      {loan.lastContact && (
-        <>
-          <Divider />
-          <ContactEntry contact={loan.lastContact} />
-        </>
-      )}
-      <BlockNotice loan={loan} />
+    <Column gap="xs">
       <Row wrap align="stretch">
         <Button
           fill
@@ -89,6 +80,32 @@ export const OverdueCard = memo(function OverdueCard({
           />
         )}
       </Row>
+    </Column>
+  );
+}
+
+export const OverdueCard = memo(function OverdueCard({
+  loan,
+  onOpenSheet,
+}: OverdueCardProps): ReactNode {
+  return (
+    <Card>
+      <Row wrap gap="md" align="flex-start" style={styles.columns}>
+        <Column style={styles.column}>
+          <OverdueSummary loan={loan} />
+        </Column>
+        <Column gap="sm" style={styles.column}>
+          {loan.lastContact && <ContactEntry contact={loan.lastContact} />}
+          <BlockNotice loan={loan} />
+          <ContactActions loan={loan} onOpenSheet={onOpenSheet} />
+        </Column>
+      </Row>
     </Card>
   );
+});
+
+// The two columns stand side by side where both fit, and stack on a phone.
+const styles = StyleSheet.create({
+  columns: { columnGap: spacing.xl },
+  column: { flexGrow: 1, width: 320, maxWidth: '100%' },
 });

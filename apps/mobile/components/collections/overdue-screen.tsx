@@ -42,6 +42,7 @@ export function OverdueScreen(): ReactNode {
           title: t('collections.title'),
           subtitle: t('collections.subtitle', CONTACT_RULE_VALUES),
         }}
+        isFullWidth
         query={loans}
         getKey={(loan) => loan.id}
         renderItem={(loan) => <OverdueCard loan={loan} onOpenSheet={setSelection} />}

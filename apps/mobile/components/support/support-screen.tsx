@@ -43,6 +43,7 @@ export function SupportScreen(): ReactNode {
             icon="send"
             label={t('support.send')}
             onPress={form.sendTicket}
+            disabled={form.message === ''}
             isPending={form.isPending}
             needsConnection
           />

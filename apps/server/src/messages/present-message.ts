@@ -70,9 +70,7 @@ function describeNextLateFee(fee: Shortfall['nextLateFee']): Sentence {
     : createSentence(LOAN_TEXTS.late_fees_capped);
 }
 
-function describeShortfall(shortfall: Shortfall | null): Sentence[] {
-  if (!shortfall) return [];
-  const { amountCents, nextLateFee, dailyLateFeeCents } = shortfall;
+function describeShortfall({ amountCents, nextLateFee, dailyLateFeeCents }: Shortfall): Sentence[] {
   return [
     createSentence(LOAN_TEXTS.shortfall, amountCents),
     describeNextLateFee(nextLateFee),
@@ -97,7 +95,6 @@ function listSentences(content: MessageContent): Sentence[] {
       return [
         createSentence(LOAN_TEXTS.payment_received, content.amountCents, content.receivedOn),
         describeBalance(content.balanceCents),
-        ...describeShortfall(content.shortfall),
         ...describeRefundDue(content.refundDueCents),
       ];
     case 'entry_reversed':
@@ -127,6 +124,17 @@ function listSentences(content: MessageContent): Sentence[] {
   }
 }
 
+/** A shortfall has a paragraph of its own, so that it is not missed after the receipt. */
+function renderBody(content: MessageContent, language: Language): string {
+  const paragraphs = [listSentences(content)];
+  if (content.kind === 'payment_received' && content.shortfall) {
+    paragraphs.push(describeShortfall(content.shortfall));
+  }
+  return paragraphs
+    .map((sentences) => sentences.map((renderSentence) => renderSentence(language)).join(' '))
+    .join('\n\n');
+}
+
 export function presentMessage(
   record: Pick<MessageRecord, 'id' | 'subjectId' | 'content' | 'createdAt' | 'readAt'>,
   language: Language,
@@ -137,9 +145,7 @@ export function presentMessage(
     kind: content.kind,
     subjectId: record.subjectId,
     title: MESSAGE_TITLES[content.kind][language],
-    body: listSentences(content)
-      .map((renderSentence) => renderSentence(language))
-      .join(' '),
+    body: renderBody(content, language),
     createdAt: record.createdAt.toISOString(),
     readAt: record.readAt?.toISOString() ?? null,
   };
