@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.navyTint,
   },
   portrait: { aspectRatio: 3 / 4 },

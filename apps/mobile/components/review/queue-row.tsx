@@ -1,11 +1,11 @@
 import type { StaffApplication } from '@ponleu/contract';
+import { CENTS_PER_USD, formatUsd } from '@ponleu/rules';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/store/session';
 import { DeadlinePill } from './deadline-pill';
 
@@ -21,14 +21,16 @@ export const QueueRow = memo(function QueueRow({
   onOpen,
 }: QueueRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const { id, fullName, amountUsd, termMonths, retakes, reviewerId, reviewerName } = application;
   const isOwn = useSession((state) => state.user?.id === reviewerId);
   return (
     <LinkCard onPress={() => onOpen(id)} isSelected={isSelected}>
       <Text variant="strong">{fullName}</Text>
       <Text variant="small" color="muted">
-        {t('search.amountAndTerm', { amount: formatAmount(String(amountUsd)), months: termMonths })}
+        {t('search.amountAndTerm', {
+          amount: formatUsd(amountUsd * CENTS_PER_USD),
+          months: termMonths,
+        })}
       </Text>
       <Row wrap gap="xs">
         <DeadlinePill application={application} />

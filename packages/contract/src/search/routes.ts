@@ -2,13 +2,7 @@ import { z } from 'zod';
 import { applicationSchema } from '../applications/schemas';
 import { createTextField } from '../common/fields';
 import type { RouteTable } from '../common/route';
-import {
-  createPageSchema,
-  idParams,
-  idSchema,
-  pageQuery,
-  timestampSchema,
-} from '../common/schemas';
+import { createPageSchema, idParams, idSchema, pageQuery } from '../common/schemas';
 import { loanSchema } from '../loans/schemas';
 import { ticketSchema } from '../support/routes';
 
