@@ -1,10 +1,11 @@
-import { addDays, type IsoDate } from '@ponleu/rules';
-import { useCallback, useState, type ReactNode } from 'react';
+import { addDays } from '@ponleu/rules';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListScreen } from '@/components/ui/paged-list';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useFormat } from '@/hooks/use-format';
 import { useHolidays } from '@/hooks/use-holidays';
 import { useServerTime } from '@/hooks/use-server-time';
@@ -20,13 +21,9 @@ export function HolidaysScreen(): ReactNode {
   const { today } = useServerTime();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
   const [action, setAction] = useState<HolidayAction | null>(null);
-  const [savedDate, setSavedDate] = useState<IsoDate | null>(null);
+  const [outcome, setOutcome] = useConfirmation();
   const query = useHolidays(view === 'upcoming' ? addDays(today, -1) : undefined);
   const lacksFutureDate = !query.hasNextPage && query.data?.every(({ date }) => date <= today);
-  const startAction = useCallback((next: HolidayAction) => {
-    setSavedDate(null);
-    setAction(next);
-  }, []);
   const closeSheet = (): void => setAction(null);
 
   return (
@@ -35,7 +32,7 @@ export function HolidaysScreen(): ReactNode {
         header={{ title: t('holidays.title'), subtitle: t('holidays.subtitle') }}
         query={query}
         getKey={({ date }) => date}
-        renderItem={(holiday) => <HolidayRow holiday={holiday} onAction={startAction} />}
+        renderItem={(holiday) => <HolidayRow holiday={holiday} onAction={setAction} />}
         empty={{
           icon: 'event',
           title: t('holidays.emptyTitle'),
@@ -43,16 +40,11 @@ export function HolidaysScreen(): ReactNode {
         }}
         footer={
           <>
-            {savedDate !== null && (
-              <Banner
-                tone="success"
-                message={t('holidays.saved', { date: formatDate(savedDate) })}
-              />
-            )}
+            {outcome !== null && <Banner tone="success" message={outcome} />}
             <Button
               icon="add"
               label={t('holidays.add')}
-              onPress={() => startAction({ kind: 'save', holiday: null })}
+              onPress={() => setAction({ kind: 'save', holiday: null })}
             />
           </>
         }
@@ -74,7 +66,7 @@ export function HolidaysScreen(): ReactNode {
         <HolidaySheet
           holiday={action.holiday}
           onSaved={({ date }) => {
-            setSavedDate(date);
+            setOutcome(t('holidays.saved', { date: formatDate(date) }));
             closeSheet();
           }}
           onClose={closeSheet}

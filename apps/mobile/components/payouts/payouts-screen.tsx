@@ -1,9 +1,9 @@
 import { formatUsd, parseCents, sumBy } from '@ponleu/rules';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFocusEffect } from 'expo-router';
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/paged-list';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { usePayouts } from '@/hooks/use-payouts';
 import { CancelPayoutSheet } from './cancel-payout-sheet';
 import { ReleaseSheet, TakeOverSheet } from './claim-sheets';
@@ -21,8 +21,7 @@ export function PayoutsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePayouts();
   const [action, setAction] = useState<PayoutAction | null>(null);
-  const [outcome, setOutcome] = useState<string | null>(null);
-  useFocusEffect(useCallback(() => () => setOutcome(null), []));
+  const [outcome, setOutcome] = useConfirmation();
   const ActionSheet = action && SHEETS[action.kind];
   const suffix = query.hasNextPage ? '+' : '';
   const figures = query.data && [

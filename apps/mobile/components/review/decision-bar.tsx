@@ -1,12 +1,10 @@
-import type { StaffApplication } from '@ponleu/contract';
 import { isUndecided } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { RecordStatus } from '@/components/ui/record-status';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
 import { ApproveSheet } from './approve-sheet';
 import type { DecisionSheetProps } from './decision-sheet-props';
 import { DeclineSheet } from './decline-sheet';
@@ -17,22 +15,6 @@ const DECISIONS = [
   { name: 'decline', variant: 'dangerTint', Sheet: DeclineSheet },
   { name: 'approve', variant: 'primary', Sheet: ApproveSheet },
 ] as const;
-
-function DecisionBanner({ application }: { application: StaffApplication }): ReactNode {
-  const { t } = useTranslation();
-  const { formatAmount, formatDateTime } = useFormat();
-  const { reviewerName, decidedAt, offer, declineReason } = application;
-  const values = { officer: reviewerName, time: decidedAt && formatDateTime(decidedAt) };
-  if (offer) {
-    const amount = formatAmount(offer.principal);
-    return <Banner tone="success" message={t('review.approvedBy', { ...values, amount })} />;
-  }
-  if (declineReason) {
-    const reason = t(`common.declineReasons.${declineReason}`);
-    return <Banner tone="neutral" message={t('review.declinedBy', { ...values, reason })} />;
-  }
-  return <Banner tone="neutral" message={t('review.closedUndecided')} />;
-}
 
 /** An open sheet outlives a colleague's decision, so that its refusal can say who was first. */
 export function DecisionBar({ review, onDone }: Omit<DecisionSheetProps, 'onClose'>): ReactNode {
@@ -59,7 +41,9 @@ export function DecisionBar({ review, onDone }: Omit<DecisionSheetProps, 'onClos
           ))}
         </Row>
       ) : (
-        <DecisionBanner application={application} />
+        <Row justify="center">
+          <RecordStatus status={application.status} />
+        </Row>
       )}
       {decision && (
         <decision.Sheet

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { BorrowerCard, type MatchKind } from '@/components/search/borrower-card';
 import { Banner } from '@/components/ui/banner';
 import { Column, Row } from '@/components/ui/layout';
-import { RecordStatus } from '@/components/ui/record-status';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/store/session';
 import { DeadlinePill } from './deadline-pill';
+import { DecisionBanner } from './decision-banner';
 
 function listMatchKinds({ hasSameIdNumber, hasSameAbaAccount }: LinkedAccount): MatchKind[] {
   if (!hasSameIdNumber) return ['aba_account'];
@@ -23,11 +23,7 @@ function StandingRow({ review: { application, earlierLoans } }: { review: Review
   const lateCount = earlierLoans.filter(({ wasEverLate }) => wasEverLate).length;
   return (
     <Row wrap>
-      {isUndecided(application.status) ? (
-        <DeadlinePill application={application} />
-      ) : (
-        <RecordStatus status={application.status} />
-      )}
+      {isUndecided(application.status) && <DeadlinePill application={application} />}
       {earlierLoans.length === 0 ? (
         <StatusPill label={t('review.firstLoan')} tone="neutral" />
       ) : (
@@ -51,6 +47,7 @@ export function ReviewAlerts({ review }: { review: Review }): ReactNode {
   return (
     <>
       <StandingRow review={review} />
+      {!isUndecided(application.status) && <DecisionBanner application={application} />}
       {isUndecided(application.status) && !isOwn && (
         <Banner
           tone="warning"
