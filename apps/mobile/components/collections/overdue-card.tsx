@@ -7,7 +7,6 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/store/session';
 import { ContactEntry } from './contact-entry';
@@ -90,7 +89,7 @@ export const OverdueCard = memo(function OverdueCard({
 }: OverdueCardProps): ReactNode {
   return (
     <Card>
-      <Row wrap gap="md" align="flex-start" style={styles.columns}>
+      <Row wrap gap="md" align="flex-start">
         <Column style={styles.column}>
           <OverdueSummary loan={loan} />
         </Column>
@@ -106,6 +105,5 @@ export const OverdueCard = memo(function OverdueCard({
 
 // The two columns stand side by side where both fit, and stack on a phone.
 const styles = StyleSheet.create({
-  columns: { columnGap: spacing.xl },
   column: { flexGrow: 1, width: 320, maxWidth: '100%' },
 });
