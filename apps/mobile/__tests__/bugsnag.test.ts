@@ -19,7 +19,9 @@ const CONNECTION = {
   endpoints: { notify: '/notify', sessions: '/sessions' },
 };
 
-const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
+const fetchMock = jest
+  .spyOn(globalThis, 'fetch')
+  .mockResolvedValue({ ok: true, text: async () => '' });
 
 test("the phone's client sends the error class, user id and role without the message", async () => {
   const reporter = createBugsnagReporter(startBugsnagClient, CONNECTION);

@@ -1,8 +1,7 @@
-import { Tabs } from 'expo-router';
+import { Redirect, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   COLLECTOR_TABS,
-  OFFICER_ONLY_ROUTE_NAMES,
   OFFICER_SIDEBAR,
   OFFICER_TABS,
 } from '@/components/navigation/destinations';
@@ -11,26 +10,24 @@ import { TabNavigator } from '@/components/navigation/tab-navigator';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useSession } from '@/store/session';
 
+function isOfficerPath(pathname: string): boolean {
+  const isCollectorTab = COLLECTOR_TABS.some(({ routeName }) => pathname === `/${routeName}`);
+  return pathname.startsWith('/staff/') && !isCollectorTab;
+}
+
 /** Detail screens are in this navigator too, so the sidebar stays beside them. */
 export default function StaffLayout(): ReactNode {
   const user = useSession((state) => state.user);
+  const pathname = usePathname();
   const officerDestinations = useIsWide() ? OFFICER_SIDEBAR : OFFICER_TABS;
-  const isOfficer = user?.role === 'officer';
+  const isCollector = user?.role === 'collector';
+  if (isCollector && isOfficerPath(pathname)) return <Redirect href="/" />;
   return (
     <QueryScope key={user?.id}>
       <TabNavigator
-        destinations={isOfficer ? officerDestinations : COLLECTOR_TABS}
+        destinations={isCollector ? COLLECTOR_TABS : officerDestinations}
         backBehavior="fullHistory"
-      >
-        <Tabs.Protected guard={isOfficer}>
-          {OFFICER_ONLY_ROUTE_NAMES.map((routeName) => (
-            <Tabs.Screen key={routeName} name={routeName} />
-          ))}
-        </Tabs.Protected>
-        {COLLECTOR_TABS.map(({ routeName }) => (
-          <Tabs.Screen key={routeName} name={routeName} />
-        ))}
-      </TabNavigator>
+      />
     </QueryScope>
   );
 }

@@ -9,6 +9,7 @@ import { CostBreakdown } from '@/components/calculator/cost-breakdown';
 import { LanguageToggle } from '@/components/settings/language-choice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { PageColumn } from '@/components/ui/page-column';
 import { ScreenFrame } from '@/components/ui/screen-frame';
@@ -68,10 +69,9 @@ export function WelcomeScreen(): ReactNode {
             label={t('auth.welcome.estimate')}
             onPress={() => router.navigate('/estimate')}
           />
-          <Text variant="section" role="heading">
-            {t('auth.welcome.example', EXAMPLE)}
-          </Text>
-          <CostBreakdown terms={createTerms(EXAMPLE.amountUsd, EXAMPLE.termMonths)} />
+          <Card title={t('auth.welcome.example', EXAMPLE)}>
+            <CostBreakdown terms={createTerms(EXAMPLE.amountUsd, EXAMPLE.termMonths)} />
+          </Card>
           <Text variant="small" color="muted">
             {t('auth.welcome.noGuarantee')}
           </Text>

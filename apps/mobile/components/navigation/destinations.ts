@@ -63,12 +63,3 @@ export const OFFICER_MORE_DESTINATIONS = [
 export const OFFICER_TABS = [...OFFICER_DAILY_DESTINATIONS, MORE_TAB];
 export const OFFICER_SIDEBAR = [...OFFICER_DAILY_DESTINATIONS, ...OFFICER_MORE_DESTINATIONS];
 export const COLLECTOR_TABS = [OVERDUE, SETTINGS];
-
-export const OFFICER_ONLY_ROUTE_NAMES = [
-  ...[...OFFICER_SIDEBAR, MORE_TAB]
-    .filter((destination) => !COLLECTOR_TABS.includes(destination))
-    .map(({ routeName }) => routeName),
-  'staff/applications/[id]',
-  'staff/borrowers/[id]',
-  'staff/loans/[id]',
-];

@@ -8,8 +8,6 @@ import { Sidebar } from './sidebar';
 
 interface TabNavigatorProps {
   destinations: Destination[];
-  /** Tabs.Screen elements. The first is the fallback for a link to a protected screen. */
-  children: ReactNode;
   backBehavior: 'history' | 'fullHistory';
 }
 
@@ -24,11 +22,7 @@ function findSelectedRouteName(
 }
 
 /** Bottom tabs on a phone, and a sidebar on a wide screen. */
-export function TabNavigator({
-  destinations,
-  children,
-  backBehavior,
-}: TabNavigatorProps): ReactNode {
+export function TabNavigator({ destinations, backBehavior }: TabNavigatorProps): ReactNode {
   const isWide = useIsWide();
   const NavigationBar = isWide ? Sidebar : BottomBar;
   return (
@@ -41,8 +35,6 @@ export function TabNavigator({
           selectedRouteName={findSelectedRouteName(state, destinations)}
         />
       )}
-    >
-      {children}
-    </Tabs>
+    />
   );
 }

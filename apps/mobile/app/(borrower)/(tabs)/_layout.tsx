@@ -1,4 +1,4 @@
-import { router, Tabs } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { listBorrowerTabs } from '@/components/navigation/destinations';
 import { TabNavigator } from '@/components/navigation/tab-navigator';
@@ -16,11 +16,5 @@ export default function BorrowerTabsLayout(): ReactNode {
     router.push('/eligibility');
   }, [isNewBorrower]);
 
-  return (
-    <TabNavigator destinations={tabs} backBehavior="history">
-      {tabs.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
-      ))}
-    </TabNavigator>
-  );
+  return <TabNavigator destinations={tabs} backBehavior="history" />;
 }
