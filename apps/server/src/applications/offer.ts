@@ -2,7 +2,7 @@ import { createTerms, getApplicationStatus, getOfferExpiry, type LoanTerms } fro
 import { Refusal } from '../platform/refusal';
 import type { ApplicationRecord } from './tables';
 
-export interface OfferDetails {
+interface OfferDetails {
   terms: LoanTerms;
   expiresAt: Date;
 }

@@ -21,7 +21,9 @@ import type { Services } from '../platform/services';
 import { AGREEMENT_SECTIONS, INSTALLMENT_LINE, PAYOFF_LINE } from './agreement-text';
 import type { ApplicationRecord } from './tables';
 
-export interface AgreementInput {
+const NO_BREAK_SPACE = '\u00a0';
+
+interface AgreementInput {
   lender: Services['lender'];
   application: Pick<
     ApplicationRecord,
@@ -62,11 +64,11 @@ function buildValues(
   return {
     applicationId: application.id,
     lenderName: lender.name,
-    lenderAccountNo: formatNineDigits(lender.payTo.accountNo),
+    lenderAccountNo: formatNineDigits(lender.payTo.accountNo, NO_BREAK_SPACE),
     lenderAccountName: lender.payTo.accountName,
     fullName: application.fullName,
-    idNumber: formatNineDigits(application.idNumber),
-    abaAccountNo: formatNineDigits(application.abaAccountNo),
+    idNumber: formatNineDigits(application.idNumber, NO_BREAK_SPACE),
+    abaAccountNo: formatNineDigits(application.abaAccountNo, NO_BREAK_SPACE),
     abaHolderName: application.abaHolderName,
     principal: formatUsd(quote.principalCents),
     termMonths: terms.termMonths,
