@@ -23,12 +23,14 @@ const KHMER_PATTERN = /[\u1780-\u17ff]/;
 function createVariant(fontFamily: keyof typeof fontAssets, fontSize: number): ScriptStyles {
   const khmerFamily =
     fontFamily === 'Inter_400Regular' ? 'KantumruyPro_400Regular' : 'KantumruyPro_600SemiBold';
+  // Khmer letters have finer detail, so they need one more point to read as easily.
+  const khmerSize = fontSize + 1;
   return StyleSheet.create({
     latin: { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * LATIN_LINE_HEIGHT) },
     khmer: {
       fontFamily: khmerFamily,
-      fontSize,
-      lineHeight: Math.ceil(fontSize * KHMER_LINE_HEIGHT),
+      fontSize: khmerSize,
+      lineHeight: Math.ceil(khmerSize * KHMER_LINE_HEIGHT),
     },
   });
 }

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoanEffect } from '@/components/loan/loan-effect';
 import { ErrorBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
-import { Row } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-view';
+import { StepButtons } from '@/components/ui/step-buttons';
 import type { Command } from '@/hooks/use-command';
 import {
   useCorrectionPreview,
@@ -74,27 +73,16 @@ export function ReviewButtons({
   const { kind, routeName, targetId } = correction;
   const preview = useCorrectionPreview(routeName, targetId, body);
   return (
-    <>
-      <ErrorBanner error={command.error} />
-      <Row wrap>
-        <Button
-          variant="secondary"
-          label={t('common.back')}
-          onPress={onBack}
-          disabled={command.isPending}
-        />
-        <Button
-          fill
-          variant={kind === 'reversal' || kind === 'undo' ? 'danger' : 'primary'}
-          label={t(`corrections.kinds.${kind}.confirm`, {
-            amount: formatAmount(body.amount ?? correction.amount),
-          })}
-          onPress={() => command.sendRequest({ params: { id: targetId }, body }, onSuccess)}
-          disabled={!preview.data}
-          isPending={command.isPending}
-          needsConnection
-        />
-      </Row>
-    </>
+    <StepButtons
+      onBack={onBack}
+      error={command.error}
+      variant={kind === 'reversal' || kind === 'undo' ? 'danger' : 'primary'}
+      label={t(`corrections.kinds.${kind}.confirm`, {
+        amount: formatAmount(body.amount ?? correction.amount),
+      })}
+      onPress={() => command.sendRequest({ params: { id: targetId }, body }, onSuccess)}
+      disabled={!preview.data}
+      isPending={command.isPending}
+    />
   );
 }

@@ -4,11 +4,10 @@ import { normalizePaymentRef, parsePaymentRef, PAYMENT_REF_LENGTH } from '@ponle
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
+import { StepButtons } from '@/components/ui/step-buttons';
 import { usePaymentPreview, useRecordPayment, type PaymentBody } from '@/hooks/use-payments';
 import { LoanMatch } from './loan-match';
 import { PaymentPreview } from './payment-preview';
@@ -27,25 +26,14 @@ function ConfirmButtons({ payment, onBack, onRecorded }: ConfirmButtonsProps): R
   const preview = usePaymentPreview(payment);
   const command = useRecordPayment();
   return (
-    <>
-      <ErrorBanner error={command.error} />
-      <Row wrap>
-        <Button
-          variant="secondary"
-          label={t('common.back')}
-          onPress={onBack}
-          disabled={command.isPending}
-        />
-        <Button
-          fill
-          label={t('payments.confirm')}
-          onPress={() => command.sendRequest({ body: payment }, onRecorded)}
-          disabled={!preview.data}
-          isPending={command.isPending}
-          needsConnection
-        />
-      </Row>
-    </>
+    <StepButtons
+      onBack={onBack}
+      error={command.error}
+      label={t('payments.confirm')}
+      onPress={() => command.sendRequest({ body: payment }, onRecorded)}
+      disabled={!preview.data}
+      isPending={command.isPending}
+    />
   );
 }
 

@@ -1,9 +1,8 @@
 import type { StatementReport } from '@ponleu/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
 import { ScreenFrame } from '@/components/ui/screen-frame';
+import { StepButtons } from '@/components/ui/step-buttons';
 import { useStatementImport } from '@/hooks/use-statements';
 import { PostStatementSheet } from './post-statement-sheet';
 import { ReportList } from './report-list';
@@ -23,22 +22,13 @@ export function PreviewStep({ text, preview, onBack, onPosted }: PreviewStepProp
   return (
     <ScreenFrame
       footer={
-        <Row wrap>
-          <Button
-            variant="secondary"
-            label={t('common.back')}
-            onPress={onBack}
-            disabled={command.isPending}
-          />
-          <Button
-            fill
-            label={t('statements.report.post')}
-            onPress={() => setIsConfirming(true)}
-            disabled={!hasNewCredits(preview)}
-            isPending={command.isPending}
-            needsConnection
-          />
-        </Row>
+        <StepButtons
+          onBack={onBack}
+          label={t('statements.report.post')}
+          onPress={() => setIsConfirming(true)}
+          disabled={!hasNewCredits(preview)}
+          isPending={command.isPending}
+        />
       }
     >
       <ReportList report={preview} />

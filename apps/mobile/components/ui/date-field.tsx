@@ -12,7 +12,7 @@ const PART_NAMES = ['day', 'month', 'year'] as const;
 type PartName = (typeof PART_NAMES)[number];
 
 /** Android's picker reserves about 56 points for its padding and arrow. */
-const MIN_WIDTHS: Record<PartName, number> = { day: 92, month: 140, year: 108 };
+const MIN_WIDTHS: Record<PartName, number> = { day: 84, month: 120, year: 102 };
 
 interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD. A part that is not yet chosen is empty, which the contract's dateField rejects. */
@@ -58,7 +58,7 @@ export function DateField({
   };
   return (
     <Field {...field}>
-      <Row wrap>
+      <Row wrap gap="xs">
         {PART_NAMES.map((name) => (
           <View
             key={name}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { PageColumn } from './page-column';
 import { Text } from './text';
 
 export interface HeaderProps {
@@ -14,15 +15,24 @@ export interface HeaderProps {
   onBack?: () => void;
   /** IconButtons with isOnDark. */
   actions?: ReactNode;
+  /** Widens the screen's column, for a desk layout. */
+  isFullWidth?: boolean;
   figures?: { label: string; value: string }[];
 }
 
-export function Header({ title, subtitle, onBack, actions, figures }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  isFullWidth,
+  figures,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <LinearGradient colors={colors.headerLine} start={[0, 0]} end={[1, 0]} style={styles.line} />
-      <Column style={styles.content}>
+      <PageColumn isFullWidth={isFullWidth} style={styles.content}>
         <Row gap="md">
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.goBack')} onPress={onBack} isOnDark />
@@ -53,7 +63,7 @@ export function Header({ title, subtitle, onBack, actions, figures }: HeaderProp
             ))}
           </Row>
         )}
-      </Column>
+      </PageColumn>
     </View>
   );
 }
@@ -66,7 +76,6 @@ const styles = StyleSheet.create({
   },
   line: { height: 3 },
   content: {
-    paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.gutter,
   },

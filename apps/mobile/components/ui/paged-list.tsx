@@ -55,7 +55,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
-          {header && <Header {...header} />}
+          {header && <Header {...header} isFullWidth={isFullWidth} />}
           <PageColumn
             isFullWidth={isFullWidth}
             style={[styles.top, Boolean(children) && styles.topWithContent]}

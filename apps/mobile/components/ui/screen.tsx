@@ -10,7 +10,6 @@ export interface ScreenProps extends HeaderProps {
   children: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
-  isFullWidth?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -30,7 +29,7 @@ export function Screen({
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       >
-        <Header {...header} />
+        <Header {...header} isFullWidth={isFullWidth} />
         <PageColumn isFullWidth={isFullWidth} style={styles.content}>
           {children}
         </PageColumn>

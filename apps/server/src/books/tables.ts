@@ -3,8 +3,6 @@ import { sql } from 'drizzle-orm';
 import { bigint, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 
-export type { JournalKind };
-
 /** Append-only. One row is one entry, with a column of cents for each account: debits are positive. */
 export const journalEntries = pgTable(
   'journal_entries',

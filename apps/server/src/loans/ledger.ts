@@ -1,3 +1,4 @@
+import type { JournalKind } from '@ponleu/contract';
 import {
   ACCOUNTS,
   addAmounts,
@@ -14,7 +15,7 @@ import {
 import { isDeepStrictEqual } from 'node:util';
 import { createAuditRecord, type AuditInput } from '../audit/record-audit';
 import type { AuditRecord } from '../audit/tables';
-import type { JournalKind, JournalRecord } from '../books/tables';
+import type { JournalRecord } from '../books/tables';
 import type { MessageContent } from '../messages/message-content';
 import { createMessageRecord } from '../messages/queue-message';
 import type { MessageRecord } from '../messages/tables';

@@ -1,4 +1,4 @@
-import { MAX_STATEMENT_BYTES, type StatementReport } from '@ponleu/contract';
+import { MAX_STATEMENT_BYTES } from '@ponleu/contract';
 import { errorCodes } from 'fastify';
 import type { Router } from '../platform/http/router';
 import { Refusal } from '../platform/refusal';
@@ -21,8 +21,7 @@ function registerImportRoute(router: Router): void {
       const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
       const json = await importAndRenderReport(context, bytes, query.commit);
       reply.type('application/json; charset=utf-8');
-      // Fastify sends a stream as it is, and this one holds the serialized report.
-      return json as unknown as StatementReport;
+      return json;
     },
     { bodyLimit: MAX_STATEMENT_BYTES },
   );

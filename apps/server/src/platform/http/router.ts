@@ -45,7 +45,7 @@ type RouteContext<Name extends RouteName> = Routes[Name]['access'] extends 'publ
   : UserContext;
 type RouteResult<Name extends RouteName> = Routes[Name] extends { produces: string }
   ? Buffer | Readable
-  : RouteReply<Name>;
+  : RouteReply<Name> | Readable;
 
 export type Handler<Name extends RouteName> = (
   context: RouteContext<Name>,
