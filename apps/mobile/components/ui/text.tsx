@@ -3,6 +3,9 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { colors, tones } from '@/constants/theme';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
 
+// At a larger scale, an amount or a one-word title would break across lines on a small phone.
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: keyof typeof colorStyles;
@@ -22,6 +25,9 @@ export function Text({
     .join('');
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        variant === 'hero' || variant === 'title' ? MAX_DISPLAY_FONT_SCALE : undefined
+      }
       {...props}
       style={[getTextStyle(variant, text), colorStyles[color], alignStyles[align], style]}
     >
