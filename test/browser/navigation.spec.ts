@@ -30,6 +30,13 @@ test('a collector has the Overdue and Settings tabs only', async ({ page, server
   await expect(tabs).toHaveCount(2);
 });
 
+test('the Inbox tab announces its unread count', async ({ page, server }) => {
+  const { borrower } = await server.createOffer();
+  await openApp(page, borrower);
+
+  await expect(page.getByRole('tab', { name: 'Inbox 1 unread' })).toBeVisible();
+});
+
 test.describe('on a wide screen', () => {
   test.use({ viewport: { width: 1280, height: 720 } });
 

@@ -1,30 +1,19 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import type { NavigationBarProps } from './destinations';
-import { NavigationItem } from './navigation-item';
+import { NavigationList } from './navigation-list';
 
 /** Each tab is as wide as its label. With large text the tabs wrap, so no label is truncated. */
-export function BottomBar({ destinations, selectedRouteName }: NavigationBarProps): ReactNode {
-  const { t } = useTranslation();
+export function BottomBar(props: NavigationBarProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      role="tablist"
-      aria-label={t('navigation.menu')}
+    <NavigationList
+      {...props}
+      variant="tab"
       style={[styles.bar, { paddingBottom: insets.bottom }]}
-    >
-      {destinations.map((destination) => (
-        <NavigationItem
-          key={destination.routeName}
-          variant="tab"
-          destination={destination}
-          isSelected={destination.routeName === selectedRouteName}
-        />
-      ))}
-    </View>
+    />
   );
 }
 

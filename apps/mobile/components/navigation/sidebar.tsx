@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand/brand-mark';
 import { colors, spacing } from '@/constants/theme';
 import type { NavigationBarProps } from './destinations';
-import { NavigationItem } from './navigation-item';
+import { NavigationList } from './navigation-list';
 
 const SIDEBAR_WIDTH = 224;
 
-export function Sidebar({ destinations, selectedRouteName }: NavigationBarProps): ReactNode {
-  const { t } = useTranslation();
+export function Sidebar(props: NavigationBarProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   return (
@@ -21,16 +19,7 @@ export function Sidebar({ destinations, selectedRouteName }: NavigationBarProps)
         <BrandMark />
       </View>
       <ScrollView>
-        <View role="tablist" aria-label={t('navigation.menu')} style={styles.items}>
-          {destinations.map((destination) => (
-            <NavigationItem
-              key={destination.routeName}
-              variant="sidebar"
-              destination={destination}
-              isSelected={destination.routeName === selectedRouteName}
-            />
-          ))}
-        </View>
+        <NavigationList {...props} variant="sidebar" style={styles.items} />
       </ScrollView>
     </View>
   );

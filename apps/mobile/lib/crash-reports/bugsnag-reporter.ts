@@ -7,6 +7,7 @@ const REDACTED = '[REDACTED]';
 const PRIVACY_OPTIONS = {
   // Breadcrumbs record console output, URLs and the text of tapped controls.
   enabledBreadcrumbTypes: [],
+  maxBreadcrumbs: 0,
   autoTrackSessions: false,
   // Matches every metadata key except `user` and `role`. The clients copy thrown values there.
   redactedKeys: [/^(?!(user|role)$)/],

@@ -2,12 +2,12 @@ import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing, tones } from '@/constants/theme';
-import type { Destination } from './destinations';
+import type { Destination, NavigationBarProps } from './destinations';
 
 const MAX_BADGE_COUNT = 9;
 
@@ -17,14 +17,9 @@ interface NavigationItemProps {
   variant: 'tab' | 'sidebar';
 }
 
-export function NavigationItem({
-  destination,
-  isSelected,
-  variant,
-}: NavigationItemProps): ReactNode {
+function NavigationItem({ destination, isSelected, variant }: NavigationItemProps): ReactNode {
   const { t } = useTranslation();
   const { routeName, labelKey, icon, badgeCount = 0 } = destination;
-  const label = t(`navigation.destinations.${labelKey}`);
   const isTab = variant === 'tab';
   const openDestination = (): void => {
     void selectionAsync();
@@ -34,32 +29,61 @@ export function NavigationItem({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={
-        badgeCount > 0 ? t('navigation.unread', { label, unreadCount: badgeCount }) : label
-      }
       onPress={openDestination}
       style={[styles[variant], isSelected && !isTab && styles.selected]}
     >
       <View style={isTab && [styles.tabIcon, isSelected && styles.selected]}>
         <Icon name={icon} color={isSelected ? colors.navy : colors.textMuted} />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <Text variant="badge" color="onDark" numberOfLines={1}>
-              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant={isTab ? 'badge' : 'label'} color={isSelected ? 'navy' : 'muted'}>
-        {label}
+        {t(`navigation.destinations.${labelKey}`)}
       </Text>
+      {badgeCount > 0 && (
+        <View
+          role="img"
+          aria-label={t('navigation.unread', { unreadCount: badgeCount })}
+          style={[styles.badge, isTab && styles.tabBadge]}
+        >
+          <Text variant="badge" color="onDark">
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
 
+export function NavigationList({
+  destinations,
+  selectedRouteName,
+  variant,
+  style,
+}: NavigationBarProps &
+  Pick<NavigationItemProps, 'variant'> &
+  Pick<ViewProps, 'style'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" aria-label={t('navigation.menu')} style={style}>
+      {destinations.map((destination) => (
+        <NavigationItem
+          key={destination.routeName}
+          variant={variant}
+          destination={destination}
+          isSelected={destination.routeName === selectedRouteName}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.xs },
-  tabIcon: { paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radii.control },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  tabIcon: { paddingHorizontal: 12, paddingVertical: spacing.xs, borderRadius: radii.control },
   sidebar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,10 +92,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   selected: { backgroundColor: tones.info.background },
+  tabBadge: { position: 'absolute', top: 0, left: '56%' },
   badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: 0,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
