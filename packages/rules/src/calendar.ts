@@ -13,10 +13,17 @@ export const DAY_MS = 24 * HOUR_MS;
 // Cambodia has no daylight saving, and dayjs's timezone plugin is slow and unreliable on Hermes.
 export const CAMBODIA_UTC_OFFSET_MS = 7 * HOUR_MS;
 
-function formatIsoDate(day: Dayjs): IsoDate {
-  const month = String(day.month() + 1).padStart(2, '0');
-  const dayOfMonth = String(day.date()).padStart(2, '0');
-  return `${day.year()}-${month}-${dayOfMonth}`;
+// A replay formats a dozen dates, and all loans share the same few hundred.
+const datesByEpochDay = new Map<number, IsoDate>();
+
+function getUtcDate(epochMs: number): IsoDate {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  let date = datesByEpochDay.get(epochDay);
+  if (date === undefined) {
+    date = dayjs.utc(epochMs).format('YYYY-MM-DD');
+    datesByEpochDay.set(epochDay, date);
+  }
+  return date;
 }
 
 export function parseIsoDate(date: IsoDate): Dayjs {
@@ -29,7 +36,7 @@ export function getCambodiaTime(instant: Date): Dayjs {
 }
 
 export function getCambodiaDate(instant: Date): IsoDate {
-  return formatIsoDate(getCambodiaTime(instant));
+  return getUtcDate(instant.getTime() + CAMBODIA_UTC_OFFSET_MS);
 }
 
 /** The instant of 00:00 in Cambodia on `date`. */
@@ -38,7 +45,7 @@ export function getStartOfDay(date: IsoDate): Date {
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return formatIsoDate(dayjs.utc(Date.parse(date) + dayCount * DAY_MS));
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
@@ -47,7 +54,7 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
 
 /** The first day of the month that is `monthOffset` months from the month of `date`. */
 export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {
-  return formatIsoDate(parseIsoDate(date).startOf('month').add(monthOffset, 'month'));
+  return getUtcDate(parseIsoDate(date).startOf('month').add(monthOffset, 'month').valueOf());
 }
 
 /** The Monday of the week that contains `date`. */

@@ -1,9 +1,9 @@
 import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
-import { NIL } from 'uuid';
 import { applications } from '../applications/tables';
 import { profiles } from '../borrowers/tables';
 import { matchAny, type Connection } from '../platform/database/sql';
 import { users } from '../users/tables';
+import { MIN_ID } from '../platform/ids';
 import { MAX_IDENTITY_MATCHES, type SearchStore } from './store';
 import { nameKeys } from './tables';
 
@@ -29,7 +29,7 @@ export function createSearchStore(connection: Connection): SearchStore {
       await connection.insert(nameKeys).values([...records]);
     },
     listNameMatches(prefix, after, limit) {
-      const start = after ?? { key: prefix, userId: NIL };
+      const start = after ?? { key: prefix, userId: MIN_ID };
       return connection
         .select({ key: nameKeys.key, userId: nameKeys.userId })
         .from(nameKeys)
