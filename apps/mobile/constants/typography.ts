@@ -1,9 +1,9 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { KantumruyPro_400Regular } from '@expo-google-fonts/kantumruy-pro/400Regular';
 import { KantumruyPro_600SemiBold } from '@expo-google-fonts/kantumruy-pro/600SemiBold';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { StyleSheet, type TextStyle } from 'react-native';
+import Inter_400Regular from '@/assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '@/assets/fonts/Inter_600SemiBold.ttf';
+import Poppins_600SemiBold from '@/assets/fonts/Poppins_600SemiBold.ttf';
 
 export const fontAssets = {
   Inter_400Regular,
