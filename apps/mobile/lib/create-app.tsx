@@ -1,11 +1,9 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { fontAssets } from '@/constants/typography';
 import { clearDataOnSessionChange } from '@/lib/personal-data';
+import { loadFonts } from '@/lib/platform/fonts';
 import { subscribeToDeviceState } from '@/lib/query/query-client';
 import { ServicesContext, type Services } from '@/lib/services';
 import { restoreLanguage } from '@/store/language';
@@ -15,7 +13,7 @@ import { restoreSession, useSession } from '@/store/session';
 /** A step that fails is reported, and the app starts with that step's defaults. */
 async function loadStartupState({ crashReporter }: Services): Promise<void> {
   const results = await Promise.allSettled([
-    loadAsync({ ...fontAssets, ...MaterialIcons.font }),
+    loadFonts(),
     restoreLanguage(),
     restoreSession(),
     useServerClock.persist.rehydrate(),
