@@ -8,7 +8,7 @@ import {
 } from '@ponleu/server/auth/staff-accounts';
 import { createContext, runInTransaction, type Context } from '@ponleu/server/platform/context';
 import { URI } from 'otpauth';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { test } from '../support/api-test';
 import { getWrongCode, signInBySms } from '../support/sign-in';
 import type { TestServer } from '../support/test-server';
@@ -103,14 +103,51 @@ test('five wrong authenticator codes lock the account across sessions for 15 min
   expect((await sendRightCode()).status).toBe(200);
 });
 
-test('the authenticator step stores no reply under an Idempotency-Key', async ({ server }) => {
-  const { client, totpUri, userId } = await startStaffSignIn(server);
-  await client.callRoute(
-    'verifyTotp',
-    { body: { code: generateCode(server, totpUri) } },
-    { headers: { 'idempotency-key': 'totp' } },
-  );
-  expect(await server.services.database.stores.idempotency.findKey(userId, 'totp')).toBeUndefined();
+describe('an authenticator code with an Idempotency-Key', () => {
+  const options = { headers: { 'idempotency-key': 'totp' } };
+
+  async function completeStaffSignIn(server: TestServer) {
+    const signIn = await startStaffSignIn(server);
+    const request = { body: { code: generateCode(server, signIn.totpUri) } };
+    const reply = await signIn.client.callRoute('verifyTotp', request, options);
+    return { ...signIn, request, reply };
+  }
+
+  test('a repeat gets the first reply', async ({ server }) => {
+    const { client, request, reply } = await completeStaffSignIn(server);
+    server.advanceTime(2 * MINUTE_MS);
+    expect(await client.callRoute('verifyTotp', request, options)).toEqual(reply);
+  });
+
+  test('concurrent repeats all succeed', async ({ server }) => {
+    const { client, totpUri } = await startStaffSignIn(server);
+    const request = { body: { code: generateCode(server, totpUri) } };
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => client.sendRequest('verifyTotp', request, options)),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
+
+  test('the key is refused with another code', async ({ server }) => {
+    const { client, request } = await completeStaffSignIn(server);
+    const body = { code: getWrongCode(request.body.code) };
+    const { code } = await client.getRefusal('verifyTotp', { body }, options);
+    expect(code).toBe('idempotency_key_reused');
+  });
+
+  test('another session cannot replay the key and code', async ({ server }) => {
+    const { phone, request } = await completeStaffSignIn(server);
+    server.advanceTime(MINUTE_MS);
+    const { client } = await signInBySms(server, phone);
+    const { code } = await client.getRefusal('verifyTotp', request, options);
+    expect(code).toBe('idempotency_key_reused');
+  });
+
+  test('the access token is not stored with the key', async ({ server }) => {
+    const { userId } = await completeStaffSignIn(server);
+    const stored = await server.services.database.stores.idempotency.findKey(userId, 'totp');
+    expect(stored).toMatchObject({ replyJson: null });
+  });
 });
 
 test('a borrower has no authenticator step', async ({ server }) => {

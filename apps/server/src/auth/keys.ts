@@ -2,7 +2,8 @@ import { createHmac, hkdfSync } from 'node:crypto';
 
 const KEY_LENGTH_BYTES = 32;
 
-type KeyPurpose = 'access-token' | 'sign-in-code' | 'authenticator' | 'network-address';
+type KeyPurpose =
+  'access-token' | 'sign-in-code' | 'authenticator' | 'totp-request' | 'network-address';
 
 /** Derives an independent key for each use of the root secret. */
 export function deriveKey(authSecret: string, purpose: KeyPurpose): Buffer {

@@ -1,4 +1,5 @@
 import type { Router } from '../platform/http/router';
+import { readIdempotentRequest } from '../platform/idempotency/idempotent-request';
 import { commitThenRefuse } from './commit-then-refuse';
 import { endOwnSession } from './end-sessions';
 import { requestOtp } from './request-otp';
@@ -13,8 +14,10 @@ export function registerAuthRoutes(router: Router): void {
   router.addHandler('verifyOtp', (context, { body }) =>
     commitThenRefuse(context, (transaction) => verifyOtp(transaction, body)),
   );
-  router.addHandler('verifyTotp', (context, { body }) =>
-    commitThenRefuse(context, (transaction) => verifyTotp(transaction, body.code)),
+  router.addHandler('verifyTotp', (context, { body }, { request }) =>
+    commitThenRefuse(context, (transaction) =>
+      verifyTotp(transaction, body.code, readIdempotentRequest(context, request)),
+    ),
   );
   router.addHandler('refreshTokens', (context, { body }) =>
     commitThenRefuse(context, (transaction) => refreshSession(transaction, body.refreshToken)),
