@@ -142,6 +142,20 @@ test('concurrent requests for a code send one SMS', async ({ server }) => {
   expect(server.services.sms.messages).toHaveLength(1);
 });
 
+test('the hourly limit rounds its retry time up to the minute', async ({ server }) => {
+  server.advanceTime(20_000);
+  await requestCodes(server, 5, MINUTE_MS);
+  const { message } = await server.anonymous.getRefusal('requestOtp', { body: { phone: PHONE } });
+  expect(message).toContain('11 January 2027, 11:01');
+});
+
+test('the last minute of the hourly limit is not reported as a recent send', async ({ server }) => {
+  await requestCodes(server, 5, MINUTE_MS);
+  server.advanceTime(54.5 * MINUTE_MS);
+  const { code } = await server.anonymous.getRefusal('requestOtp', { body: { phone: PHONE } });
+  expect(code).toBe('too_many_codes');
+});
+
 test.for([
   { count: 1, intervalMs: 20_000, windowMs: MINUTE_MS },
   { count: 5, intervalMs: MINUTE_MS, windowMs: HOUR_MS },

@@ -30,9 +30,15 @@ function checkSendLimits(sendTimesMs: readonly number[], now: Date): void {
   const nextSendTimeMs = getNextSendTimeMs(sendTimesMs);
   const waitMs = nextSendTimeMs - now.getTime();
   if (waitMs <= 0) return;
-  throw new Refusal(waitMs <= RESEND_INTERVAL_MS ? 'code_just_sent' : 'too_many_codes', {
-    values: { time: localizeValue(new Date(nextSendTimeMs), formatDateTime) },
-    retryAfterSeconds: Math.ceil(waitMs / 1000),
+  const retryAfterSeconds = Math.ceil(waitMs / 1000);
+  const lastSendTimeMs = Math.max(...sendTimesMs);
+  if (nextSendTimeMs === lastSendTimeMs + RESEND_INTERVAL_MS)
+    throw new Refusal('code_just_sent', { retryAfterSeconds });
+  // The message shows no seconds, so its time is rounded up to one at which a send is allowed.
+  const retryAt = new Date(Math.ceil(nextSendTimeMs / MINUTE_MS) * MINUTE_MS);
+  throw new Refusal('too_many_codes', {
+    values: { time: localizeValue(retryAt, formatDateTime) },
+    retryAfterSeconds,
   });
 }
 
