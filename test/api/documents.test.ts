@@ -70,7 +70,7 @@ describe('request parts', () => {
     const rawBody = await createFileFirstForm({ kind: 'selfie' });
     rawBody.delete('file');
     const { status, fields } = await borrower.getRefusal('uploadDocument', {}, { rawBody });
-    expect([status, Object.keys(fields)]).toEqual([400, ['file']]);
+    expect([status, fields]).toEqual([400, { file: 'Fill this in.' }]);
   });
 
   test.for([

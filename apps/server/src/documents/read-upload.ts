@@ -1,9 +1,4 @@
-import {
-  describeFieldProblem,
-  documentSlotFields,
-  MAX_PHOTO_MEGABYTES,
-  type Language,
-} from '@ponleu/contract';
+import { documentSlotFields, MAX_PHOTO_MEGABYTES } from '@ponleu/contract';
 import type { DocumentSlot } from '@ponleu/rules';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../platform/refusal';
@@ -13,6 +8,19 @@ const LIMITS = { fileSize: MAX_PHOTO_MEGABYTES * 2 ** 20, files: 1, fields: 8, f
 export interface Upload {
   slot: DocumentSlot;
   content: Buffer;
+}
+
+/** Has the shape of Fastify's validation error, so that it is rendered like one for a JSON body. */
+class PartValidationError extends Error {
+  readonly validation: { instancePath: string; message: string }[];
+
+  constructor(issues: readonly { path: PropertyKey[]; message: string }[]) {
+    super('Multipart body failed validation');
+    this.validation = issues.map(({ path, message }) => ({
+      instancePath: `/${path.join('/')}`,
+      message,
+    }));
+  }
 }
 
 async function readParts(request: FastifyRequest): Promise<Record<string, unknown>> {
@@ -29,19 +37,12 @@ async function readParts(request: FastifyRequest): Promise<Record<string, unknow
   return parts;
 }
 
-function createFieldRefusal(field: string, problem: string, language: Language): Refusal {
-  const detail = `${field}: ${describeFieldProblem(problem, language)}`;
-  return new Refusal('invalid_request', { field, values: { detail } });
-}
-
 /** Reads the parts kind, monthCovered and file, which may arrive in any order. */
-export async function readUpload(request: FastifyRequest, language: Language): Promise<Upload> {
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const parts = await readParts(request);
   const slot = documentSlotFields.safeParse(parts);
-  if (!slot.success) {
-    const [issue] = slot.error.issues;
-    throw createFieldRefusal(String(issue?.path[0]), String(issue?.message), language);
-  }
-  if (!Buffer.isBuffer(parts.file)) throw createFieldRefusal('file', 'required', language);
+  if (!slot.success) throw new PartValidationError(slot.error.issues);
+  if (!Buffer.isBuffer(parts.file))
+    throw new PartValidationError([{ path: ['file'], message: 'required' }]);
   return { slot: slot.data, content: parts.file };
 }

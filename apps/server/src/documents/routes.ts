@@ -10,7 +10,7 @@ export function registerDocumentRoutes(router: Router): void {
   router.addScope(async (scope) => {
     await scope.app.register(multipart);
     scope.addHandler('uploadDocument', async (context, _input, { request }) =>
-      uploadDocument(context, await readUpload(request, context.language)),
+      uploadDocument(context, await readUpload(request)),
     );
   });
 }
