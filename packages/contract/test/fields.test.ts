@@ -66,6 +66,17 @@ test('a name of invisible characters is missing', () => {
   expect(getProblem(nameField, '\u200b \u200d')).toBe('required');
 });
 
+test("a name keeps a Khmer keyboard's space, and no invisible character", () => {
+  expect(nameField.parse('\u202eSAMPLE\u200bDARA\u200b')).toBe('SAMPLE DARA');
+});
+
+test('a value of the wrong type is invalid, and not missing', () => {
+  expect([123456789, undefined].map((value) => getProblem(nineDigitsField, value))).toEqual([
+    'invalid',
+    'required',
+  ]);
+});
+
 test('text loses the characters that PostgreSQL rejects', () => {
   expect(reasonField.parse('a\u0000b\ud800c\n😀')).toBe('abc\n😀');
 });

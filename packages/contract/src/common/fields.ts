@@ -4,10 +4,12 @@ import {
   normalizeInput,
   normalizeName,
   parseCents,
+  removeInvisibleCharacters,
   TERM_MONTHS,
 } from '@ponleu/rules';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
+import type { FieldProblem } from './field-problems';
 
 // Request fields. Each takes what people type and outputs a canonical value that is itself valid
 // input, so a form can parse a value and send the result to the server, which parses it again.
@@ -17,10 +19,14 @@ const MAX_AMOUNT_CENTS = 99_999_999;
 const MIN_DATE = '1900-01-01';
 const MAX_DATE = '2200-01-01';
 
+function describeWrongType({ input }: { input?: unknown }): FieldProblem {
+  return input === undefined || input === null ? 'required' : 'invalid';
+}
+
 const shortInput = z
-  .string('required')
+  .string({ error: describeWrongType })
   .max(MAX_SHORT_INPUT_LENGTH, { error: 'too_long', abort: true });
-const numericInput = z.union([shortInput, z.number()], 'required');
+const numericInput = z.union([shortInput, z.number()], { error: describeWrongType });
 
 /** Returns the E.164 form of a Cambodian mobile number, or null. */
 export function parsePhone(text: string): string | null {
@@ -102,7 +108,7 @@ export const dateOrTimestampField = shortInput
 /** Free text. Control characters and lone surrogates are removed: PostgreSQL rejects some of them. */
 export function createOptionalTextField(maxLength: number): z.ZodType<string, string> {
   return z
-    .string('required')
+    .string({ error: describeWrongType })
     .max(maxLength, 'too_long')
     .transform((text) => text.replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '').trim());
 }
@@ -115,7 +121,10 @@ export function createTextField(maxLength: number): z.ZodType<string, string> {
   );
 }
 
-export const nameField = createTextField(120).transform((name) => name.replace(/\s+/g, ' '));
+/** A Khmer keyboard's space bar types U+200B, which becomes a space here. */
+export const nameField = createTextField(120).transform((name) =>
+  removeInvisibleCharacters(name.replaceAll('\u200b', ' ')).replace(/\s+/g, ' ').trim(),
+);
 
 export const reasonField = createTextField(500);
 
