@@ -10,6 +10,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui/field';
 import { Select } from '@/components/ui/select';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface TermFieldProps {
   termMonths: TermMonths;
@@ -22,9 +23,14 @@ export const TermField = memo(function TermField({
   onChange,
 }: TermFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const options = TERM_MONTHS.map((months) => {
     const { termDays } = calculateQuote(createTerms(MIN_LOAN_USD, months));
-    return { value: String(months), label: t('calculator.termOption', { months, days: termDays }) };
+    // A picker truncates its label to one line. The cost rows also give the last due day.
+    const label = isLargeText
+      ? t('common.months', { count: months })
+      : t('calculator.termOption', { months, days: termDays });
+    return { value: String(months), label };
   });
   return (
     <Field label={t('common.terms.term')}>

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useKycDraft } from '@/hooks/use-kyc-draft';
 import type { SlotState } from '@/lib/kyc/slot-states';
 import { photoFiles } from '@/lib/platform/photo-files';
@@ -42,10 +43,12 @@ interface SlotRowProps {
 
 export function SlotRow({ state, label, onPress }: SlotRowProps): ReactNode {
   const { t } = useTranslation();
+  // With large text, the label needs the thumbnail's width, or it breaks inside a word.
+  const hasThumbnail = !useIsLargeText();
   const { status, photo } = state;
   const content = (
     <>
-      <SlotThumbnail {...state} />
+      {hasThumbnail && <SlotThumbnail {...state} />}
       <Column fill gap="none">
         <Text variant="strong">{label}</Text>
         {status === 'queued' ? (

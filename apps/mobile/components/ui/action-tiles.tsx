@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { cardStyle } from './card';
 import { Icon, IconBadge, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 export interface ActionTile {
   icon: IconName;
@@ -17,7 +16,7 @@ export interface ActionTile {
 }
 
 export function ActionTiles({ tiles }: { tiles: ActionTile[] }): ReactNode {
-  const isSingleColumn = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
   return (
     <Row wrap gap="md" align="stretch">
       {tiles.map(({ icon, label, hint, onPress }) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -23,6 +24,21 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  // With large text, fixed bars and a keyboard or an error would fill a small screen.
+  const hasFixedBars = !useIsLargeText();
+  const titleBar = (
+    <Row justify="space-between" style={styles.titleBar}>
+      <Text variant="section" color="onDark" role="heading">
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} isOnDark />
+    </Row>
+  );
+  const footerBar = footer && (
+    <Column gap="sm" style={styles.footer}>
+      {footer}
+    </Column>
+  );
   return (
     <Modal
       transparent
@@ -37,24 +53,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.md }]}
       >
         <View style={[styles.panel, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
-          <Row justify="space-between" style={styles.titleBar}>
-            <Text variant="section" color="onDark" role="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} isOnDark />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
+          {hasFixedBars && titleBar}
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            {!hasFixedBars && titleBar}
+            <View style={styles.content}>{children}</View>
+            {!hasFixedBars && footerBar}
           </ScrollView>
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
+          {hasFixedBars && footerBar}
         </View>
       </KeyboardAvoidingView>
     </Modal>
