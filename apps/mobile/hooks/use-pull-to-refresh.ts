@@ -1,14 +1,17 @@
 import { useState } from 'react';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 /** Shows the spinner for a pull only, and not for a background refetch. */
 export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined): {
   refreshing: boolean;
   onRefresh: () => void;
 } {
-  const [refreshing, setRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+  const [isPending, setIsPending] = useState(false);
   const onRefresh = (): void => {
-    setRefreshing(true);
-    void refetch?.().finally(() => setRefreshing(false));
+    setIsPending(true);
+    void refetch?.().finally(() => setIsPending(false));
   };
-  return { refreshing, onRefresh };
+  // Offline, a refetch is paused, and its promise stays pending until the connection returns.
+  return { refreshing: isPending && isOnline, onRefresh };
 }

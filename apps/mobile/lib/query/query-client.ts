@@ -15,6 +15,9 @@ export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: shouldRetry } } });
   // Garbage collection of this query would also remove its persisted copy.
   queryClient.setQueryDefaults(['getHome'], { gcTime: Infinity });
+  // The KYC wizard is unsubscribed while the camera is open, and may be offline when it returns.
+  queryClient.setQueryDefaults(['getProfile'], { gcTime: Infinity });
+  queryClient.setQueryDefaults(['listDocuments'], { gcTime: Infinity });
   return queryClient;
 }
 
