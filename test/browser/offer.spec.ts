@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { createKycDriver } from './support/kyc-driver';
 import { openApp } from './support/open-app';
 import { loadTranslator } from './support/translations';
 
@@ -43,6 +44,7 @@ for (const language of LANGUAGES) {
     await expect(page.getByRole('alert')).toHaveText(/different order|លំដាប់ពាក្យខុសគ្នា/);
     await checkScreen(page, `offer-sign-${language}`);
     await signatureField.fill('Sample Chan Dara');
+    await expect(page.getByRole('alert')).toBeHidden();
     await confirmButton.click();
 
     await expect(page.getByText(t('application.signedTitle'))).toBeVisible();
@@ -159,4 +161,21 @@ test('a retake request leads to that photo and back', async ({ page, server }) =
   await page.getByRole('button', { name: t('kyc.camera.accept') }).click();
 
   await expect(page.getByText(t('application.pendingTitle'))).toBeVisible();
+});
+
+test("Home's retake button opens the camera at the requested photo", async ({ page, server }) => {
+  const kyc = createKycDriver(page);
+  const { borrower, application } = await server.createApplication();
+  const officer = await server.getOfficer();
+  await officer.callRoute('requestRetakes', {
+    params: { id: application.id },
+    body: { slots: [{ kind: 'selfie', monthCovered: null }] },
+  });
+  await openApp(page, borrower);
+
+  await kyc.getButton('home.steps.retake.action').click();
+  await expect(page.getByRole('heading', { name: 'Selfie' })).toBeVisible();
+  await kyc.takePhoto();
+
+  await expect(kyc.getText('home.steps.underReview.title')).toBeVisible();
 });

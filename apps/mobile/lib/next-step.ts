@@ -1,4 +1,6 @@
 import type { Home } from '@ponleu/contract';
+import type { Href } from 'expo-router';
+import { buildCaptureHref } from './kyc/capture-link';
 
 export type NextStepKind =
   | 'start'
@@ -12,7 +14,7 @@ export type NextStepKind =
 
 export interface NextStep {
   kind: NextStepKind;
-  href: string;
+  href: Href;
 }
 
 /** What a borrower should do or wait for next. Null while they are repaying a loan. */
@@ -29,11 +31,9 @@ export function findNextStep({
       : null;
   if (application?.status === 'approved')
     return { kind: 'offer', href: `/offer/${application.id}` };
-  if (application)
-    return {
-      kind: application.retakes.length > 0 ? 'retake' : 'underReview',
-      href: `/application/${application.id}`,
-    };
+  const retake = application?.retakes[0];
+  if (retake) return { kind: 'retake', href: buildCaptureHref(retake) };
+  if (application) return { kind: 'underReview', href: `/application/${application.id}` };
   if (lastApplication?.status === 'declined')
     return { kind: 'declined', href: `/application/${lastApplication.id}` };
   if (fullName === null) return { kind: 'start', href: '/eligibility' };

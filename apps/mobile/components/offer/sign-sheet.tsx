@@ -57,6 +57,7 @@ export function SignSheet({
         label={t('offer.signatureLabel')}
         hint={t('offer.signatureHint', { name: application.fullName })}
         error={signatureError}
+        onChange={signatureError ? command.clearError : undefined}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
