@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { copyClient, readPhotoFormat } from './support/clients';
 import {
@@ -8,13 +9,11 @@ import {
   startScenarioServer,
   type Environment,
 } from './support/installation';
+import { readManualBlock } from './support/manual';
 import { createTemporaryDirectory, runChecked } from './support/processes';
 
-/** Runs the first shell block under a heading of docs/operations.md. */
 async function runDocumentedCommands(heading: string, settings: Environment, cwd: string) {
-  const manual = await readFile(new URL('../../docs/operations.md', import.meta.url), 'utf8');
-  const script = new RegExp(`### ${heading}\n.*?\`\`\`sh\n(.*?)\`\`\``, 's').exec(manual)?.[1];
-  if (!script) throw new Error(`docs/operations.md has no shell block: heading=${heading}`);
+  const script = await readManualBlock(heading);
   await runChecked('sh', ['-euc', script], { cwd, env: { PATH: process.env.PATH, ...settings } });
 }
 
@@ -40,4 +39,10 @@ test('a backup made as documented restores into an empty database and directory'
     payments: [{ amount: '12.34' }],
   });
   expect(await readPhotoFormat(officer, copyClient(borrower, url))).toBe('jpeg');
+});
+
+test('only its owner can read a dump made as documented', async () => {
+  const backupDirectory = await createTemporaryDirectory();
+  await runDocumentedCommands('Back up', await createSettings(), backupDirectory);
+  expect((await stat(join(backupDirectory, 'ponleu.dump'))).mode & 0o777).toBe(0o600);
 });

@@ -1,10 +1,14 @@
-import { randomBytes } from 'node:crypto';
+import { createDecipheriv, randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { uploadPhoto } from '../support/photos';
 import { copyClient, readPhotoFormat } from './support/clients';
 import {
   createSettings,
   runAdmin,
+  runEntryPoint,
   startEntryPoint,
   startScenarioServer,
 } from './support/installation';
@@ -23,6 +27,41 @@ test('SeaweedFS holds encrypted photos from their upload until the account is de
 
   await borrower.callRoute('deleteAccount', {});
   await expect.poll(store.readObjects).toEqual([]);
+});
+
+test('a wrong S3 secret stops the start', async () => {
+  const store = await startSeaweedFs();
+  const settings = await createSettings({ ...store.settings, S3_SECRET_ACCESS_KEY: 'incorrect' });
+  expect(await runEntryPoint('server', [], settings)).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('The photo store is not usable. Check the S3_ settings'),
+  });
+});
+
+test('a PHOTO_DIRECTORY that cannot be created stops the start', async () => {
+  const settings = await createSettings({ PHOTO_DIRECTORY: join(import.meta.filename, 'photos') });
+  expect(await runEntryPoint('server', [], settings)).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('Check PHOTO_DIRECTORY (ENOTDIR'),
+  });
+});
+
+test('a photo is stored under its ID, in the documented AES-256-GCM format', async () => {
+  const settings = await createSettings();
+  const { scenario } = await startScenarioServer(settings);
+  const { id } = await uploadPhoto(await scenario.createBorrower());
+  const path = `${id.slice(-3)}/${id}`;
+  const stored = await readFile(join(settings.PHOTO_DIRECTORY, path));
+
+  const header = stored.subarray(0, 24);
+  const nonce = header.subarray(-12);
+  const tag = stored.subarray(-16);
+  const decipher = createDecipheriv('aes-256-gcm', Buffer.from(settings.PHOTO_KEY, 'hex'), nonce)
+    .setAAD(Buffer.concat([header, Buffer.from(path)]))
+    .setAuthTag(tag);
+  const ciphertext = stored.subarray(header.length, -tag.length);
+  const photo = Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+  expect((await sharp(photo).metadata()).format).toBe('jpeg');
 });
 
 test('a photo opens with the new key alone after rotate-photo-key', async () => {

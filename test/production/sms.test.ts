@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { ApiClient } from '../../dev/scenario/api-client';
 import { createSettings, startEntryPoint, type Environment } from './support/installation';
@@ -12,7 +14,7 @@ async function startServerWithKannel(overrides: Environment = {}) {
     startKannel(config),
     startEntryPoint('server', settings),
   ]);
-  return { kannel, server, client: new ApiClient(server.url) };
+  return { config, kannel, server, client: new ApiClient(server.url) };
 }
 
 test.for([
@@ -34,6 +36,28 @@ test.for([
     });
   },
 );
+
+test("Kannel's log files hold neither the number nor the text", async () => {
+  const { config, kannel, client } = await startServerWithKannel();
+  client.language = 'en';
+  await client.callRoute('requestOtp', { body: { phone: PHONE } });
+  await expect.poll(() => kannel.listDeliveredTexts(PHONE)).toHaveLength(1);
+  for (const fileName of ['bearerbox.log', 'smsbox.log']) {
+    const log = await readFile(join(config.logDirectory, fileName), 'utf8');
+    expect(log, fileName).not.toMatch(/12700800|sign-in code/);
+  }
+});
+
+test('every digit of a code varies between requests', async () => {
+  const { kannel, client } = await startServerWithKannel();
+  const phones = Array.from({ length: 20 }, (_, index) => `+85512700${800 + index}`);
+  for (const phone of phones) await client.callRoute('requestOtp', { body: { phone } });
+  const listCodes = () =>
+    phones.flatMap(kannel.listDeliveredTexts).map((text) => text.replace(/\D/g, ''));
+  await expect.poll(listCodes).toHaveLength(phones.length);
+  for (const digitIndex of [0, 1, 2, 3, 4, 5])
+    expect(new Set(listCodes().map((code) => code[digitIndex])).size).toBeGreaterThan(1);
+});
 
 test('a wrong Kannel password gives 503, and a log line without the password or the number', async () => {
   const { server, client } = await startServerWithKannel({ KANNEL_PASSWORD: 'incorrect-password' });

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { readManualBlock } from './manual';
 import { createTemporaryDirectory, findFreePort, startProcess } from './processes';
 
 /** fakesmsc prints UCS-2 text as URL-encoded big-endian bytes. */
@@ -11,35 +12,29 @@ function decodeUcs2(encoded: string) {
   return Buffer.from(bytes, 'latin1').swap16().toString('utf16le');
 }
 
+/** Writes the documented configuration, with free ports, temporary directories and a fake carrier. */
 export async function configureKannel() {
   const [adminPort, smsboxPort, smscPort, sendsmsPort] = await Promise.all(
     [1, 2, 3, 4].map(findFreePort),
   );
   const password = randomBytes(12).toString('hex');
+  const logDirectory = await createTemporaryDirectory();
+  const documentedConfig = (await readManualBlock('SMS gateway'))
+    .replace('= 13000', `= ${adminPort}`)
+    .replace('= 13001', `= ${smsboxPort}`)
+    .replace('= 13013', `= ${sendsmsPort}`)
+    .replaceAll(/\w+_PASSWORD/g, password)
+    .replace('/var/spool/kannel', await createTemporaryDirectory())
+    .replaceAll('/var/log/kannel', logDirectory);
   const configPath = join(await createTemporaryDirectory(), 'kannel.conf');
   await writeFile(
     configPath,
-    `group = core
-admin-port = ${adminPort}
-admin-interface = 127.0.0.1
-admin-password = ${password}
-smsbox-port = ${smsboxPort}
-smsbox-interface = 127.0.0.1
-
+    `${documentedConfig}
 group = smsc
 smsc = fake
 port = ${smscPort}
 our-host = 127.0.0.1
 connect-allow-ip = 127.0.0.1
-
-group = smsbox
-bearerbox-host = 127.0.0.1
-sendsms-port = ${sendsmsPort}
-sendsms-interface = 127.0.0.1
-
-group = sendsms-user
-username = ponleu
-password = ${password}
 `,
   );
   const settings = {
@@ -47,7 +42,7 @@ password = ${password}
     KANNEL_USERNAME: 'ponleu',
     KANNEL_PASSWORD: password,
   };
-  return { configPath, smscPort, settings };
+  return { configPath, logDirectory, smscPort, settings };
 }
 
 /** Starts Debian's Kannel, with fakesmsc in place of the carrier. */

@@ -1,11 +1,12 @@
 import { DatabaseError } from 'pg';
 import { stdSerializers } from 'pino';
 import { isDatabaseUnavailable } from '../platform/database/errors';
-import { redactError } from '../platform/monitoring/redact-error';
+import { getRedactedMessage, redactError } from '../platform/monitoring/redact-error';
 import { OperatorError } from '../platform/operator-error';
 import { Refusal } from '../platform/refusal';
 
 const UNDEFINED_TABLE_SQLSTATE = '42P01';
+const UNTRANSLATABLE_CHARACTER_SQLSTATE = '22P05';
 /** A refused login, or a database that does not exist. */
 const REFUSED_CONNECTION_SQLSTATE_PATTERN = /^(28|3D)/;
 
@@ -20,8 +21,10 @@ function describeFailure(error: unknown): string {
   const sqlState = (rootCause instanceof DatabaseError && rootCause.code) || '';
   if (sqlState === UNDEFINED_TABLE_SQLSTATE)
     return 'The database at DATABASE_URL lacks a table. Run: npm run admin -- migrate';
+  if (sqlState === UNTRANSLATABLE_CHARACTER_SQLSTATE)
+    return 'The database at DATABASE_URL cannot store Khmer. Create it with the encoding UTF8.';
   if (isDatabaseUnavailable(error) || REFUSED_CONNECTION_SQLSTATE_PATTERN.test(sqlState))
-    return `PostgreSQL is not available at DATABASE_URL (${stdSerializers.err(redactError(rootCause)).message})`;
+    return `PostgreSQL is not available at DATABASE_URL (${getRedactedMessage(rootCause)})`;
   // A failed system call, such as listen on a taken port, names its address or path.
   if (error instanceof Error && 'syscall' in error) return error.message;
   return stdSerializers.err(redactError(error)).stack;

@@ -22,6 +22,7 @@ import {
 } from '../platform/settings/create-services';
 import { readSettings } from '../platform/settings/read-settings';
 import { settingsSchema, type Settings } from '../platform/settings/schema';
+import { checkPhotoStore } from './check-photo-store';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const LOG_BUFFER_BYTES = 4_096;
@@ -75,6 +76,7 @@ export async function runProcess(processType: ProcessType): Promise<void> {
   };
 
   await services.database.checkConnection();
+  await checkPhotoStore(services.files, settings);
   await migrateDatabase(settings.DATABASE_URL);
   const registry = createMetricsRegistry(services);
   const metricsServer = buildMetricsServer(registry);

@@ -1,8 +1,9 @@
 import type { Router } from '../platform/http/router';
+import { applyQueryTimeout } from '../platform/monitoring/query-timeout';
 
 export function registerOperationRoutes(router: Router): void {
   router.addHandler('getHealth', async ({ services, now }) => {
-    await services.database.checkConnection();
+    await applyQueryTimeout(services.database.checkConnection());
     return { status: 'ok' as const, now: now.toISOString() };
   });
 }

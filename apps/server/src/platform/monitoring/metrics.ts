@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { getRoutePattern } from '../http/request-log';
 import type { Services } from '../services';
+import { applyQueryTimeout } from './query-timeout';
 
 /** The gauges read the database on each scrape, so every process reports the same values. */
 export function createMetricsRegistry({ database, clock, logger }: Services): Registry {
@@ -20,7 +21,7 @@ export function createMetricsRegistry({ database, clock, logger }: Services): Re
       registers: [registry],
       async collect() {
         try {
-          this.set(await readValue());
+          this.set(await applyQueryTimeout(readValue()));
         } catch (error) {
           logger.warn({ err: error, metricName: name }, 'Metric could not be read');
           this.set(valueOnError);

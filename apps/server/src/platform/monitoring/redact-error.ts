@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
+import { stdSerializers } from 'pino';
 
 const MAX_CAUSE_DEPTH = 5;
 const MAX_QUERY_LENGTH = 500;
@@ -38,4 +39,9 @@ export function redactError(error: unknown, depth = 0): Error {
   if (cause !== undefined && depth < MAX_CAUSE_DEPTH)
     redacted.cause = redactError(cause, depth + 1);
   return redacted;
+}
+
+/** The redacted messages of an error and its causes, joined by colons. */
+export function getRedactedMessage(error: unknown): string {
+  return stdSerializers.err(redactError(error)).message;
 }

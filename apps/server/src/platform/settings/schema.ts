@@ -3,8 +3,11 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
-const port = z.coerce.number().int().min(1).max(65_535);
-const positiveInteger = z.coerce.number().int().positive();
+const port = z.coerce.number('must be an integer from 1 to 65535').int().min(1).max(65_535);
+const positiveInteger = z.coerce
+  .number('must be a positive integer, without separators')
+  .int()
+  .positive();
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 const encryptionKey = z
   .string()
@@ -90,7 +93,9 @@ const httpSettings = z.object({
 });
 
 const monitoringSettings = z.object({
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
+    .default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.default(9464),
   BUGSNAG_API_KEY: z
