@@ -136,6 +136,7 @@ describe('the request', () => {
       'application/x-www-form-urlencoded',
       'multipart/form-data',
       'application/octet-stream',
+      'csv',
     ];
     for (const headers of [{}, ...contentTypes.map((type) => ({ 'content-type': type }))]) {
       const { rows } = await officer.callRoute('importStatement', {}, { rawBody, headers });

@@ -9,7 +9,11 @@ import { importAndRenderReport } from './render-report';
 /** The body is the file's bytes, whatever content type the client declares. */
 function registerImportRoute(router: Router): void {
   const { app } = router;
-  app.removeAllContentTypeParsers();
+  // Fastify refuses a malformed Content-Type before it selects a parser.
+  app.addHook('onRequest', (request, _reply, done) => {
+    delete request.raw.headers['content-type'];
+    done();
+  });
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.setErrorHandler((error) => {
     const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;

@@ -88,6 +88,16 @@ describe('a row is refused with its line', () => {
       buildWorkbook([BANK_HEADER, CREDIT], [['Page 2'], [], CREDIT]),
     ],
     [
+      'a bank statement without line breaks',
+      'statement_line_breaks_missing',
+      `Title\n\n${buildBankFile(DEBIT).replaceAll('\n', '')}`,
+    ],
+    [
+      'a first row that is joined to the header',
+      'statement_line_breaks_missing',
+      `Title\n\n${PLAIN_HEADER} ${ROW}\n2027-03-02,6.00,x,T2`,
+    ],
+    [
       'two amount columns',
       'statement_column_repeated',
       `Title\n\n${PLAIN_HEADER},Amount\n${ROW},6.00`,
@@ -102,6 +112,11 @@ describe('a whole file is refused', () => {
     ['an empty file', 'statement_empty', '\ufeff \r\n'],
     ['text without a header', 'statement_header_missing', ROW],
     ['a PDF', 'statement_header_missing', '%PDF-1.7\n\0\x01\x02'],
+    [
+      'an xls or encrypted workbook',
+      'statement_workbook_unreadable',
+      Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
+    ],
     [
       'a truncated workbook',
       'statement_workbook_unreadable',

@@ -47,6 +47,12 @@ describe('a statement gives the same credits', () => {
         'utf16le',
       ),
       'as big-endian UTF-16': Buffer.from(`\ufeff${CSV}`, 'utf16le').swap16(),
+      'as UTF-16 without a byte-order mark': Buffer.from(CSV, 'utf16le'),
+      'as big-endian UTF-16 without a byte-order mark': Buffer.from(CSV, 'utf16le').swap16(),
+      'as UTF-8 with an invalid byte in its title': Buffer.concat([
+        Buffer.from([0xe1]),
+        Buffer.from(`\n${CSV}`),
+      ]),
       'with decimal commas': formatTable(
         mapAmounts((amount) => amount.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'))),
       ),
@@ -54,6 +60,13 @@ describe('a statement gives the same credits', () => {
       'with titles': `Sample Lender, Ltd.\nPeriod,01/03/2027,31/03/2027\nOpening balance,2027-03-01,2000.00\n\n${CSV}`,
       'with blank rows': CSV.replaceAll('\n', '\n\n,,,,,,,\n  \n'),
       'with a repeated header': formatTable(TABLE.toSpliced(3, 0, ['Page 2 of 2'], BANK_HEADER)),
+      'with the account number above a repeated header': formatTable(
+        TABLE.toSpliced(3, 0, ['Account No.', '', '000135246'], BANK_HEADER),
+      ),
+      'with a count of transactions': `${CSV}\n,Number of transactions,4,,,,,`,
+      'with a dated total for the period': `${CSV}\n2027-03-05,Total for the period,"1,276.15",USD,40.00,USD,,`,
+      'with a balance that names its currency': `${CSV}\n2027-03-05,Closing balance (USD),3236.15,USD,,,,`,
+      'with a balance that names its date': `${CSV}\n2027-03-05,Closing balance as of 5 March,,,,,3236.15,USD`,
       'with a row of units': formatTable(TABLE.toSpliced(1, 0, ['', '', 'USD', '', 'USD'])),
       'with a labelled total': `${CSV}\nTotal (4 rows),,"1,276.15",USD,40.00,USD,,`,
       'with a total in Khmer': `${CSV}\n,សរុប,"1,276.15",USD,40.00,USD,,`,
@@ -101,6 +114,29 @@ describe('a statement gives the same credits', () => {
     expect(await summarizeCredits(file)).toEqual(BANK_CREDITS);
   });
 });
+
+test('details that are wrapped at any fixed width give the same credits', async () => {
+  const removeSpaces = (credits: string[]) => credits.map((credit) => credit.replaceAll(' ', ''));
+  for (let width = 20; width <= 140; width += 1) {
+    const linePattern = new RegExp(`.{${width}}`, 'g');
+    const file = formatTable(mapColumn(1, (details) => details.replace(linePattern, '$&\n')));
+    expect(removeSpaces(await summarizeCredits(file))).toEqual(removeSpaces(BANK_CREDITS));
+  }
+});
+
+test('a Windows-1252 file keeps its no-break spaces and accents', async () => {
+  const file = Buffer.from(`${PLAIN_HEADER}\n2027-03-02,$\u00a05.00,prêt,T1`, 'latin1');
+  expect(await summarizeCredits(file)).toEqual(['2027-03-02 00:00 | 500 USD | T1 | prêt']);
+});
+
+test.each(['Trx. Date,Amount,Ref #,Trx. No', 'Date,Amount,Reference,Transaction #'])(
+  'the abbreviated titles in "%s" name the columns',
+  async (header) => {
+    expect(await summarizeCredits(`${header}\n2027-03-02,5,x,T1`)).toEqual([
+      '2027-03-02 00:00 | 500 USD | T1 | x',
+    ]);
+  },
+);
 
 test('line is where the row starts, after titles and wrapped cells', async () => {
   const wrapped = formatTable(mapColumn(1, (details) => details.replace(' REF#', '\r\nREF#')));

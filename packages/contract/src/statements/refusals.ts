@@ -16,8 +16,8 @@ export const statementRefusals = {
   },
   statement_workbook_unreadable: {
     status: 400,
-    en: 'This file is damaged or is not an Excel workbook. Save it again as xlsx or CSV.',
-    km: 'ឯកសារនេះខូច ឬមិនមែនជាឯកសារ Excel ទេ។ សូមរក្សាទុកម្ដងទៀតជា xlsx ឬ CSV។',
+    en: 'This file is damaged, has a password or is not an xlsx workbook. Save it again as xlsx or CSV, without a password.',
+    km: 'ឯកសារនេះខូច មានពាក្យសម្ងាត់ ឬមិនមែនជាឯកសារ xlsx ទេ។ សូមរក្សាទុកម្ដងទៀតជា xlsx ឬ CSV ដោយគ្មានពាក្យសម្ងាត់។',
   },
   statement_header_missing: {
     status: 400,
@@ -28,6 +28,11 @@ export const statementRefusals = {
     status: 400,
     en: 'Line {{line}}: more than one column is named “{{value}}”. Remove or rename the others.',
     km: 'បន្ទាត់ទី {{line}}៖ មានជួរឈរច្រើនជាងមួយឈ្មោះ «{{value}}»។ សូមលុប ឬប្ដូរឈ្មោះជួរឈរផ្សេងទៀត។',
+  },
+  statement_line_breaks_missing: {
+    status: 400,
+    en: 'Line {{line}}: the header row also has transactions in it, because line breaks are missing. Copy or send the statement again, with each row on its own line.',
+    km: 'បន្ទាត់ទី {{line}}៖ ជួរចំណងជើងមានប្រតិបត្តិការនៅជាប់ជាមួយ ព្រោះគ្មានការចុះបន្ទាត់។ សូមចម្លង ឬផ្ញើរបាយការណ៍ម្ដងទៀត ដោយដាក់មួយជួរក្នុងមួយបន្ទាត់។',
   },
   statement_row_above_header: {
     status: 400,

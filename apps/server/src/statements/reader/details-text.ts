@@ -24,6 +24,8 @@ const ORIGINAL_AMOUNT_PATTERN = /ORIGINAL\sAMOUNT\s([\d.,]+\s[A-Z]{3})\b/i;
 const BANK_ID_PATTERN = /\bREF\s?#:?\s?(?!ON\s)(\S+(?:\n[A-Z]*\d\w*)?)/i;
 const TIME_PATTERN =
   /\bON\s((?:[A-Z]{3,9}\.?\s\d\d?,?\s|\d{1,4}[\s./-]\w{1,9}[\s./-])\d{2,4}(?:,?\s(?:AT\s)?\d\d?:\d\d(?::\d\d)?(?:\s?[AP]M)?)?)/i;
+const COMPLETE_TRANSFER_PATTERN =
+  /^FUNDS (?:RECEIVED FROM|TRANSFERRED TO) .{1,160} ORIGINAL AMOUNT \S+ [A-Z]{3} REF# \S+ ON \w{3} \d\d, \d{4} \d\d:\d\d [AP]M REMARK:/;
 
 /** True if `text` has the wording that the bank puts on a transfer. */
 export function hasBankWording(text: string): boolean {
@@ -51,8 +53,17 @@ function splitDetails(cell: string): { bankText: string; remark: string } {
   return hasBankWording(bankText) ? { bankText, remark: '' } : { bankText: '', remark: cell };
 }
 
+/** Removes the line breaks of a cell that was wrapped at a fixed width, in the middle of words. */
+function joinSplitWords(cell: string): string {
+  if (!cell.includes('\n')) return cell;
+  const lines = cell.split(/\r?\n/);
+  if (COMPLETE_TRANSFER_PATTERN.test(lines.join(' '))) return cell;
+  const joined = lines.join('');
+  return COMPLETE_TRANSFER_PATTERN.test(joined) ? joined : cell;
+}
+
 export function parseDetailsText(cell: string): DetailsText {
-  const { bankText, remark } = splitDetails(cell);
+  const { bankText, remark } = splitDetails(joinSplitWords(cell));
   const unwrapped = bankText.replaceAll('\n', ' ');
   const [, senderName = '', senderAccountNo = ''] = SENDER_PATTERN.exec(unwrapped) ?? [];
   return {

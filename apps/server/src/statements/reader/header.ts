@@ -1,12 +1,13 @@
 import { createRowRefusal, normalizeCell, type SourceRow } from './cells';
 import { findCurrency, parseCurrency } from './currencies';
 import type { DateOrder } from './dates';
+import { hasJoinedTransaction } from './row-shapes';
 
 const MAX_TITLE_LENGTH = 60;
 
 /** The titles of each column, in order of preference, without case, spaces or punctuation. */
 const COLUMN_TITLES = {
-  date: 'transactiondate txndate transdate date datetime dateandtime datereceived receiveddate receivedon receivedat paymentdate postingdate postdate valuedate កាលបរិច្ឆេទ ថ្ងៃខែឆ្នាំ',
+  date: 'transactiondate txndate trxdate transdate date datetime dateandtime datereceived receiveddate receivedon receivedat paymentdate postingdate postdate valuedate កាលបរិច្ឆេទ ថ្ងៃខែឆ្នាំ',
   details:
     'transactiondetails transactiondetail details description transactiondescription narrative narration particulars ព័ត៌មានលម្អិត បរិយាយ',
   moneyIn: 'moneyin credit credits creditamount amountin paidin deposit deposits ប្រាក់ចូល',
@@ -14,7 +15,7 @@ const COLUMN_TITLES = {
   amount: 'amount transactionamount amountreceived amountpaid ចំនួនទឹកប្រាក់ ទឹកប្រាក់',
   direction: 'drcr crdr debitcredit creditdebit dc inout direction type transactiontype',
   bankTxnId:
-    'transactionid banktransactionid banktxnid txnid transid trxid transactionno transactionnumber transactionreference transactionref bankid bankreference bankref លេខប្រតិបត្តិការ លេខប្រតិបត្តិការធនាគារ',
+    'transactionid banktransactionid banktxnid txnid transid trxid txnno trxno transactionno transactionnumber transactionreference transactionref bankid bankreference bankref លេខប្រតិបត្តិការ លេខប្រតិបត្តិការធនាគារ',
   reference:
     'paymentreference paymentref loanreference loanref reference ref referenceno refno referencenumber លេខយោង',
   remark: 'remark remarks memo កំណត់សម្គាល់',
@@ -43,6 +44,7 @@ function normalizeTitle(cell: string): string {
   const words = normalizeCell(cell)
     .toLowerCase()
     .replace(DATE_FORMAT_PATTERN, '')
+    .replace(/^(transaction|txn|trx) ?#$/, '$1 no')
     .split(/[^\p{L}\p{M}\p{N}$]+/u)
     .filter((word) => !parseCurrency(word));
   return words.filter((word) => /^\w+$/.test(word)).join('') || words.join('');
@@ -63,7 +65,10 @@ function findDateOrder(title: string): DateOrder | undefined {
   return format?.startsWith('m') ? 'monthFirst' : undefined;
 }
 
-/** Undefined unless `row` names the columns of a statement. Throws if it names one twice. */
+/**
+ * Undefined unless `row` names the columns of a statement. Throws if it names one twice, or also
+ * contains a transaction.
+ */
 export function parseHeader(row: SourceRow): Header | undefined {
   const titles = row.cells.map(normalizeTitle);
   const indexes = findIndexes(titles);
@@ -72,6 +77,7 @@ export function parseHeader(row: SourceRow): Header | undefined {
   const textIndex = indexes.details ?? indexes.reference ?? indexes.remark ?? indexes.bankTxnId;
   if (creditIndex === undefined || dateIndex === undefined || textIndex === undefined)
     return undefined;
+  if (hasJoinedTransaction(row.cells)) throw createRowRefusal('statement_line_breaks_missing', row);
 
   const getTitle = (index: number): string => normalizeCell(row.cells[index] ?? '');
   for (const index of Object.values(indexes)) {

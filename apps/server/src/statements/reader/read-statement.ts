@@ -15,7 +15,7 @@ import {
   type TableRow,
 } from './table-rows';
 import { readTextRows } from './text-rows';
-import { isZipArchive, readWorkbookRows } from './workbook-rows';
+import { isWorkbook, readWorkbookRows } from './workbook-rows';
 
 /** Keeps every sum of credits far below Number.MAX_SAFE_INTEGER. */
 const MAX_TOTAL_CENTS = 10 ** 13;
@@ -81,7 +81,7 @@ async function* parseTransactions(
 /** Validates every row of a CSV, tab-separated or xlsx file, or refuses the whole file. */
 export async function readStatement(bytes: Buffer): Promise<Statement> {
   if (bytes.length > MAX_STATEMENT_BYTES) throw new Refusal('statement_too_large');
-  const rows = isZipArchive(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
+  const rows = isWorkbook(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
   await checkRowLimit(rows);
   const conventions = await inferConventions(iterateTableRows(rows));
   let creditCount = 0;

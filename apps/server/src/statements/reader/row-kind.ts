@@ -3,7 +3,12 @@ import { parseAmount } from './amounts';
 import { createRowRefusal, joinCells, normalizeCell } from './cells';
 import { parseDate } from './dates';
 import type { DetailsText } from './details-text';
-import { hasSummaryWord, isSummaryLabel, resemblesTransaction } from './row-shapes';
+import {
+  hasMetadataLabel,
+  hasSummaryWord,
+  isSummaryLabel,
+  resemblesTransaction,
+} from './row-shapes';
 import { getCell, getCreditCell, type TableRow } from './table-rows';
 
 /** 'summary' is a labelled total or balance. 'figures' has amounts and nothing else. */
@@ -35,7 +40,7 @@ export function classifyRow(row: TableRow, details: DetailsText): RowKind {
   if (!hasAmount && resemblesTransaction(row.cells))
     throw createRowRefusal('statement_row_misaligned', row);
   if (hasSummaryWord(joinCells(row))) return 'summary';
-  if (!hasAmount) return 'note';
+  if (!hasAmount || hasMetadataLabel(row.cells)) return 'note';
   return dateText === '' && description === '' ? 'figures' : 'transaction';
 }
 

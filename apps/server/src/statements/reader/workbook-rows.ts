@@ -9,10 +9,12 @@ const MAX_INFLATED_BYTES = 4 * MAX_STATEMENT_BYTES;
 const MAX_CELL_COUNT = 40 * MAX_STATEMENT_ROWS;
 /** Excel keeps 15 significant digits, and replaces the rest with zeros. */
 const EXCEL_PRECISION = 15;
+/** ZIP, for xlsx, and OLE, for xls and encrypted xlsx, which readWorkbookRows refuses. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
 
-export function isZipArchive(bytes: Buffer): boolean {
-  return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+export function isWorkbook(bytes: Buffer): boolean {
+  return WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4));
 }
 
 /** Reads only the archive's directory. fflate allocates no more than the sizes declared there. */
