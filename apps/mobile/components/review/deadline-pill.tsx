@@ -1,11 +1,11 @@
-import type { Application } from '@ponleu/contract';
+import type { StaffApplication } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useFormat } from '@/hooks/use-format';
 import { useServerTime } from '@/hooks/use-server-time';
 
-export function DeadlinePill({ application }: { application: Application }): ReactNode {
+export function DeadlinePill({ application }: { application: StaffApplication }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const remainingMs = Date.parse(application.decisionDueAt) - useServerTime().now.getTime();

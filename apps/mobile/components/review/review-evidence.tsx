@@ -1,8 +1,10 @@
 import type { Review } from '@ponleu/contract';
 import { calculateAge, getCambodiaDate, isSameSlot, type DocumentKind } from '@ponleu/rules';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Column, Row } from '@/components/ui/layout';
@@ -60,9 +62,20 @@ export function ReviewEvidence({ review }: { review: Review }): ReactNode {
           </Column>
           {renderPhotos('work_id', styles.sidePhoto)}
         </Row>
-        <Row wrap align="flex-start">
-          {renderPhotos('statement', styles.statement)}
-        </Row>
+        {review.isAccountHidden ? (
+          <Banner
+            icon="lock-outline"
+            message={t('review.accountHidden')}
+            action={{
+              label: t('corrections.openPayouts'),
+              onPress: () => router.navigate('/staff/payouts'),
+            }}
+          />
+        ) : (
+          <Row wrap align="flex-start">
+            {renderPhotos('statement', styles.statement)}
+          </Row>
+        )}
       </Card>
       {viewerIndex !== null && (
         <PhotoViewer

@@ -1,4 +1,4 @@
-import type { Application, Loan } from '@ponleu/contract';
+import type { Loan, StaffApplication } from '@ponleu/contract';
 import { parseCents } from '@ponleu/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -48,7 +48,7 @@ export function LoanCard({ loan }: { loan: Loan }): ReactNode {
   );
 }
 
-export function ApplicationCard({ application }: { application: Application }): ReactNode {
+export function ApplicationCard({ application }: { application: StaffApplication }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDateTime } = useFormat();
   const { id, amountUsd, termMonths, status, submittedAt, declineReason } = application;

@@ -4,9 +4,11 @@ import { readApplication } from '../applications/get-application';
 import type { ApplicationRecord } from '../applications/tables';
 import { presentLoan } from '../loans/present-loan';
 import { loadSnapshots } from '../loans/snapshot';
+import type { LoanRecord } from '../loans/tables';
 import type { Context, UserContext } from '../platform/context';
 import { requireFound } from '../platform/refusal';
 import { listChanges, presentFrozenDetails } from './frozen-details';
+import { hideAccount, shouldHideAccount } from './hide-account';
 import { presentStaffApplications } from './staff-applications';
 
 async function findPreviousApplication(
@@ -53,9 +55,9 @@ async function loadAccounts(
 async function loadLoans(
   context: Context,
   record: ApplicationRecord,
+  borrowerLoans: readonly LoanRecord[],
 ): Promise<Pick<Review, 'loan' | 'earlierLoans'>> {
-  const records = await context.stores.loans.findBorrowerLoans(record.userId);
-  const loans = (await loadSnapshots(context, records.toReversed())).map(presentLoan);
+  const loans = (await loadSnapshots(context, borrowerLoans.toReversed())).map(presentLoan);
   const loan = loans.find(({ applicationId }) => applicationId === record.id) ?? null;
   const earlierLoans = loans.filter(
     (other) => other !== loan && new Date(other.signedAt) <= record.submittedAt,
@@ -79,16 +81,20 @@ export async function getReview(
   { params }: RouteInput<'getReview'>,
 ): Promise<Review> {
   const record = await readApplication(context, params.id);
-  const previous = await findPreviousApplication(context, record);
+  const [previous, borrowerLoans] = await Promise.all([
+    findPreviousApplication(context, record),
+    context.stores.loans.findBorrowerLoans(record.userId),
+  ]);
   const [[application, previousApplication], photos, accounts, loans] = await Promise.all([
     presentStaffApplications(context, previous ? [record, previous] : [record]),
     loadPhotos(context, record, previous),
     loadAccounts(context, record),
-    loadLoans(context, record),
+    loadLoans(context, record, borrowerLoans),
   ]);
-  return {
+  const review: Review = {
     application: requireFound(application),
     details: presentFrozenDetails(record),
+    isAccountHidden: false,
     photos,
     affordability: presentAffordability(record),
     previous: previous
@@ -97,4 +103,5 @@ export async function getReview(
     ...accounts,
     ...loans,
   };
+  return shouldHideAccount(record, borrowerLoans, context.actor.id) ? hideAccount(review) : review;
 }

@@ -1,8 +1,15 @@
-import type { StaffApplication } from '@ponleu/contract';
+import type { Offer, StaffApplication } from '@ponleu/contract';
 import { presentApplication } from '../applications/present-application';
 import type { ApplicationRecord } from '../applications/tables';
 import type { Context } from '../platform/context';
 import { getStaffName } from '../users/staff-name';
+
+function omitAccountNo({
+  abaAccountNo: _abaAccountNo,
+  ...offer
+}: Offer): StaffApplication['offer'] {
+  return offer;
+}
 
 /** Adds each reviewer's name, with one query for all of them. */
 export async function presentStaffApplications(
@@ -15,8 +22,10 @@ export async function presentStaffApplications(
   ]);
   return records.map((record) => {
     const reviewer = reviewers.find(({ id }) => id === record.reviewerId);
+    const application = presentApplication(record, holidays, now);
     return {
-      ...presentApplication(record, holidays, now),
+      ...application,
+      offer: application.offer && omitAccountNo(application.offer),
       reviewerName: reviewer ? getStaffName(reviewer) : null,
     };
   });

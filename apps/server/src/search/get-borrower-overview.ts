@@ -1,29 +1,28 @@
 import type { BorrowerOverview, RouteInput } from '@ponleu/contract';
-import { presentApplication } from '../applications/present-application';
 import { loadBorrowerStanding } from '../loans/borrower-standing';
 import { presentLoan } from '../loans/present-loan';
 import { loadSnapshots } from '../loans/snapshot';
 import type { Context } from '../platform/context';
 import { requireFound } from '../platform/refusal';
+import { presentStaffApplications } from '../review/staff-applications';
 import { presentTicket } from '../support/present-ticket';
 
 export async function getBorrowerOverview(
   context: Context,
   { params: { id } }: RouteInput<'getBorrowerOverview'>,
 ): Promise<BorrowerOverview> {
-  const { stores, now } = context;
-  const [borrowers, standing, applications, loans, tickets, holidays] = await Promise.all([
+  const { stores } = context;
+  const [borrowers, standing, applications, loans, tickets] = await Promise.all([
     stores.search.findBorrowers([id]),
     loadBorrowerStanding(context, id),
     stores.applications.findBorrowerApplications(id),
     stores.loans.findBorrowerLoans(id),
     stores.support.findBorrowerTickets(id),
-    stores.holidays.findHolidayDates(),
   ]);
   return {
     ...requireFound(borrowers.get(id)),
     creditLimitUsd: standing.creditLimitUsd,
-    applications: applications.map((record) => presentApplication(record, holidays, now)),
+    applications: await presentStaffApplications(context, applications),
     loans: (await loadSnapshots(context, loans.toReversed())).map(presentLoan),
     tickets: tickets.map(presentTicket),
   };

@@ -1,16 +1,13 @@
 import { z } from 'zod';
-import { applicationSchema } from '../applications/schemas';
 import { profileSchema } from '../borrowers/routes';
 import type { RouteTable } from '../common/route';
 import { createPageSchema, decimalSchema, idParams, idSchema, pageQuery } from '../common/schemas';
 import { documentSlotSchema } from '../documents/routes';
 import { loanSchema } from '../loans/schemas';
 import { borrowerSummarySchema } from '../search/routes';
+import { staffApplicationSchema } from './schemas';
 
-const staffApplicationSchema = applicationSchema.extend({
-  reviewerName: z.string().nullable().describe('Who has it open, or who decided it'),
-});
-export type StaffApplication = z.infer<typeof staffApplicationSchema>;
+export type { StaffApplication } from './schemas';
 
 const frozenDetailsSchema = profileSchema.pick({
   fullName: true,
@@ -41,6 +38,11 @@ const reviewSchema = z.object({
   application: staffApplicationSchema,
   borrower: borrowerSummarySchema,
   details: frozenDetailsSchema,
+  isAccountHidden: z
+    .boolean()
+    .describe(
+      'The borrower has a payout that the caller has not claimed, so account numbers are masked and statement photos are omitted',
+    ),
   photos: z.array(reviewPhotoSchema).describe('Identity photos, then statements by month'),
   affordability: z.object({
     installment: decimalSchema.describe('The largest installment of the requested amount'),

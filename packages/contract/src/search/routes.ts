@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { applicationSchema } from '../applications/schemas';
 import { createTextField } from '../common/fields';
 import type { RouteTable } from '../common/route';
 import { createPageSchema, idParams, idSchema, pageQuery } from '../common/schemas';
 import { loanSchema } from '../loans/schemas';
+import { staffApplicationSchema } from '../review/schemas';
 import { ticketSchema } from '../support/routes';
 
 export const searchTextField = createTextField(120);
@@ -24,7 +24,7 @@ export type SearchResult = z.infer<typeof searchResultSchema>;
 
 const borrowerOverviewSchema = borrowerSummarySchema.extend({
   creditLimitUsd: z.int(),
-  applications: z.array(applicationSchema),
+  applications: z.array(staffApplicationSchema),
   loans: z.array(loanSchema),
   tickets: z.array(ticketSchema),
 });
