@@ -117,7 +117,7 @@ test.describe('an officer on the overdue list', () => {
     await page.getByRole('textbox').fill('Asked for a reminder');
     await page.getByRole('button', { name: 'Close', exact: true }).click();
     await checkScreen(page, 'discard-note');
-    await page.getByRole('button', { name: 'Keep writing' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
     await expect(page.getByRole('textbox')).toHaveValue('Asked for a reminder');
   });
 

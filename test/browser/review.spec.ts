@@ -122,3 +122,14 @@ test('Holidays warns when it holds no future date', async ({ page, server }) => 
   await expect(page.getByText('No future holiday is listed')).toBeVisible();
   await checkScreen(page, 'holidays-warning');
 });
+
+for (const destination of ['Find a borrower', 'Holidays']) {
+  test(`Back leads from ${destination} to More on a phone`, async ({ page, server }) => {
+    await openApp(page, await server.getOfficer(), { path: '/staff/more' });
+    await page.getByText(destination, { exact: true }).click();
+
+    await getButton(page, 'Go back').click();
+
+    await expect(page).toHaveURL('/staff/more');
+  });
+}

@@ -1,6 +1,7 @@
 import type { Contact, OverdueLoan } from '@ponleu/contract';
-import { useCommand, type Command } from '@/hooks/use-command';
+import type { Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 const CONTACT_PAGE_SIZE = 20;
 
@@ -16,9 +17,9 @@ export function useContacts(loanId: string): PagedQuery<Contact> {
 }
 
 export function useLogContact(): Command<'logContact'> {
-  return useCommand('logContact');
+  return useStaffCommand('logContact');
 }
 
 export function useRecordCallOutcome(): Command<'recordCallOutcome'> {
-  return useCommand('recordCallOutcome');
+  return useStaffCommand('recordCallOutcome');
 }

@@ -1,6 +1,7 @@
 import type { ListedNotice } from '@ponleu/contract';
 import { useCommand, type Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function useNotices(): PagedQuery<ListedNotice> {
   return usePagedQuery('listNotices', {});
@@ -11,5 +12,5 @@ export function useCreateNotice(): Command<'createNotice'> {
 }
 
 export function useDismissNotice(): Command<'dismissNotice'> {
-  return useCommand('dismissNotice');
+  return useStaffCommand('dismissNotice');
 }

@@ -1,7 +1,8 @@
 import type { ListedPayment, RouteRequest } from '@ponleu/contract';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCommand, type Command } from '@/hooks/use-command';
+import type { Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export type PaymentBody = RouteRequest<'recordPayment'>['body'];
 
@@ -27,5 +28,5 @@ export function usePaymentPreview(body: PaymentBody): ApiQuery<'recordPayment'> 
 }
 
 export function useRecordPayment(): Command<'recordPayment'> {
-  return useCommand('recordPayment');
+  return useStaffCommand('recordPayment');
 }

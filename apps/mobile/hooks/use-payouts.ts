@@ -1,23 +1,24 @@
 import type { Payout } from '@ponleu/contract';
-import { useCommand, type Command } from '@/hooks/use-command';
+import type { Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function usePayouts(): PagedQuery<Payout> {
   return usePagedQuery('listPayouts', {});
 }
 
 export function useClaimPayout(): Command<'claimPayout'> {
-  return useCommand('claimPayout');
+  return useStaffCommand('claimPayout');
 }
 
 export function useReleasePayout(): Command<'releasePayout'> {
-  return useCommand('releasePayout');
+  return useStaffCommand('releasePayout');
 }
 
 export function useRecordDisbursement(): Command<'recordDisbursement'> {
-  return useCommand('recordDisbursement');
+  return useStaffCommand('recordDisbursement');
 }
 
 export function useCancelLoan(): Command<'cancelLoan'> {
-  return useCommand('cancelLoan');
+  return useStaffCommand('cancelLoan');
 }

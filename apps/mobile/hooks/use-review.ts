@@ -1,7 +1,8 @@
 import type { StaffApplication } from '@ponleu/contract';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCommand, type Command } from '@/hooks/use-command';
+import type { Command } from '@/hooks/use-command';
 import { LIST_POLL_INTERVAL_MS, usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function useQueue(): PagedQuery<StaffApplication> {
   return usePagedQuery('listQueue', {});
@@ -12,13 +13,13 @@ export function useReview(id: string): ApiQuery<'getReview'> {
 }
 
 export function useApproveApplication(): Command<'approveApplication'> {
-  return useCommand('approveApplication');
+  return useStaffCommand('approveApplication');
 }
 
 export function useDeclineApplication(): Command<'declineApplication'> {
-  return useCommand('declineApplication');
+  return useStaffCommand('declineApplication');
 }
 
 export function useRequestRetakes(): Command<'requestRetakes'> {
-  return useCommand('requestRetakes');
+  return useStaffCommand('requestRetakes');
 }

@@ -2,6 +2,7 @@ import type { StaffTicket, Ticket, TicketStatus } from '@ponleu/contract';
 import { useCommand, type Command } from '@/hooks/use-command';
 import { BORROWER_POLL_INTERVAL_MS } from '@/hooks/use-messages';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function useOwnTickets(): PagedQuery<Ticket> {
   return usePagedQuery('listOwnTickets', {}, { refetchInterval: BORROWER_POLL_INTERVAL_MS });
@@ -16,9 +17,9 @@ export function useTickets(status: TicketStatus): PagedQuery<StaffTicket> {
 }
 
 export function useReplyToTicket(): Command<'replyToTicket'> {
-  return useCommand('replyToTicket');
+  return useStaffCommand('replyToTicket');
 }
 
 export function useCloseTicket(): Command<'closeTicket'> {
-  return useCommand('closeTicket');
+  return useStaffCommand('closeTicket');
 }

@@ -4,10 +4,10 @@ import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/staff/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLogContact, useRecordCallOutcome } from '@/hooks/use-collections';
-import { NoteSheet } from './note-sheet';
 import { OverdueSummary } from './overdue-summary';
 
 /** Logs the call, opens the dialler only once the server has allowed it, then asks for the outcome. */
@@ -39,17 +39,17 @@ export function CallSheet({
 
   if (contactId === null) {
     return (
-      <NoteSheet
+      <FormSheet
         title={t('collections.callTitle')}
         confirmLabel={t('collections.confirmCall')}
         onConfirm={startCall}
         onClose={onClose}
         command={logContact}
-        hasUnsavedNote={false}
+        isDirty={false}
       >
         <OverdueSummary loan={loan} />
         <Banner icon="record-voice-over" message={t('collections.callAdvice')} />
-      </NoteSheet>
+      </FormSheet>
     );
   }
 
@@ -57,13 +57,13 @@ export function CallSheet({
     recordOutcome.sendRequest({ params: { id: contactId }, body }, onClose),
   );
   return (
-    <NoteSheet
+    <FormSheet
       title={t('collections.callLoggedTitle')}
       confirmLabel={t('collections.saveOutcome')}
       onConfirm={() => void saveOutcome()}
       onClose={onClose}
       command={recordOutcome}
-      hasUnsavedNote={isDirty}
+      isDirty={isDirty}
     >
       <OverdueSummary loan={loan} />
       <Banner icon="call" title={formatPhone(phone)} message={t('collections.callLogged')} />
@@ -74,6 +74,6 @@ export function CallSheet({
         hint={t('collections.outcomeHint')}
         multiline
       />
-    </NoteSheet>
+    </FormSheet>
   );
 }

@@ -29,12 +29,6 @@ export function OverdueScreen(): ReactNode {
   const [selection, setSelection] = useState<SheetSelection | null>(null);
   const SelectedSheet = selection && sheets[selection.sheet];
 
-  function closeSheet(): void {
-    setSelection(null);
-    // After a refusal, the row that opened the sheet is stale.
-    void loans.refetch({ cancelRefetch: false });
-  }
-
   return (
     <>
       <ListScreen
@@ -55,7 +49,7 @@ export function OverdueScreen(): ReactNode {
       {SelectedSheet && (
         <SelectedSheet
           loan={loans.data?.find(({ id }) => id === selection.loan.id) ?? selection.loan}
-          onClose={closeSheet}
+          onClose={() => setSelection(null)}
         />
       )}
     </>

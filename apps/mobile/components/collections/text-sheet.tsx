@@ -9,13 +9,13 @@ import {
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/staff/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { RadioGroup } from '@/components/ui/choice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLogContact } from '@/hooks/use-collections';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
-import { NoteSheet } from './note-sheet';
 import { OverdueSummary } from './overdue-summary';
 
 const TEXT_CHANNELS = ['sms', 'in_app'] as const;
@@ -40,13 +40,13 @@ export function TextSheet({
     command.sendRequest({ params: { id: loan.id }, body }, onClose),
   );
   return (
-    <NoteSheet
+    <FormSheet
       title={t('collections.textTitle')}
       confirmLabel={t('collections.confirmText')}
       onConfirm={() => void sendText()}
       onClose={onClose}
       command={command}
-      hasUnsavedNote={formState.dirtyFields.note === true}
+      isDirty={formState.dirtyFields.note === true}
     >
       <OverdueSummary loan={loan} />
       <RadioGroup
@@ -81,6 +81,6 @@ export function TextSheet({
         label={t('collections.noteLabel')}
         hint={t('collections.noteHint')}
       />
-    </NoteSheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { routes, type Holiday } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormSheet } from '@/components/staff/form-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { DetailRow } from '@/components/ui/detail-row';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -25,7 +25,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
   const { formatDate, formatFieldError } = useFormat();
   const year = Number(useServerTime().today.slice(0, 4));
   const command = useSaveHoliday();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(holidayForm),
     defaultValues: holiday ?? { date: `${year}--`, name: '' },
   });
@@ -34,12 +34,13 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
     command.sendRequest({ params: { date }, body: { name } }, onSaved),
   );
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t(holiday ? 'holidays.edit' : 'holidays.add')}
       confirmLabel={t('common.save')}
       onConfirm={() => void saveHoliday()}
       onClose={onClose}
       command={command}
+      isDirty={formState.isDirty}
     >
       {holiday ? (
         <DetailRow label={t('holidays.date')} value={formatDate(holiday.date)} />
@@ -55,6 +56,6 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
         />
       )}
       <FormTextField control={control} name="name" label={t('holidays.name')} />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { normalizePaymentRef, parsePaymentRef, PAYMENT_REF_LENGTH } from '@ponle
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDiscardPrompt } from '@/components/staff/use-discard-prompt';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
@@ -51,20 +52,28 @@ export function PaymentFormSheet({
 }: PaymentFormSheetProps): ReactNode {
   const { t } = useTranslation();
   const [payment, setPayment] = useState<PaymentBody | null>(null);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { paymentRef: '', amount: '', bankTxnId: '', receivedAt: '', ...initialValues },
   });
+  const { prompt, requestClose } = useDiscardPrompt(formState.isDirty, onClose);
   const typedRef = useWatch({ control, name: 'paymentRef' });
   const paymentRef = parsePaymentRef(typedRef);
   const isMistyped =
     paymentRef === null && normalizePaymentRef(typedRef).length >= PAYMENT_REF_LENGTH;
 
+  if (prompt) {
+    return (
+      <Sheet title={t('payments.record')} onClose={requestClose}>
+        {prompt}
+      </Sheet>
+    );
+  }
   if (payment) {
     return (
       <Sheet
         title={t('payments.reviewTitle')}
-        onClose={onClose}
+        onClose={requestClose}
         footer={
           <ConfirmButtons
             payment={payment}
@@ -80,7 +89,7 @@ export function PaymentFormSheet({
   return (
     <Sheet
       title={t('payments.record')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           label={t('payments.review')}

@@ -3,7 +3,7 @@ import { routes } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormSheet } from '@/components/staff/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -14,7 +14,7 @@ export function CancelPayoutSheet({ payout, onDone, onClose }: PayoutSheetProps)
   const { t } = useTranslation();
   const amount = useFormat().formatAmount(payout.principal);
   const command = useCancelLoan();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(routes.cancelLoan.body),
     defaultValues: { reason: '' },
   });
@@ -24,17 +24,18 @@ export function CancelPayoutSheet({ payout, onDone, onClose }: PayoutSheetProps)
     ),
   );
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('payouts.cancelTitle')}
       confirmLabel={t('payouts.cancel')}
       onConfirm={() => void cancelLoan()}
       onClose={onClose}
       command={command}
+      isDirty={formState.isDirty}
       isDestructive
     >
       <PayoutSummary payout={payout} />
       <FormTextField control={control} name="reason" label={t('common.terms.reason')} multiline />
       <Text color="muted">{t('payouts.cancelMessage')}</Text>
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, getCambodiaDate } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormSheet } from '@/components/staff/form-sheet';
 import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Select } from '@/components/ui/select';
@@ -22,7 +22,7 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
   const { today } = useServerTime();
   const command = useRecordDisbursement();
   const [sentOn, setSentOn] = useState(TODAY_OPTION);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(routes.recordDisbursement.body),
     defaultValues: { bankTxnId: '' },
   });
@@ -41,12 +41,13 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
     ),
   );
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('payouts.markSent')}
       confirmLabel={t('payouts.confirmSent', { amount })}
       onConfirm={() => void markSent()}
       onClose={onClose}
       command={command}
+      isDirty={formState.isDirty}
     >
       <PayoutSummary payout={payout} />
       <FormTextField
@@ -71,6 +72,6 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
         </Field>
       )}
       <Text color="muted">{t('payouts.markSentMessage')}</Text>
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -23,6 +23,9 @@ export function PayoutsScreen(): ReactNode {
   const [action, setAction] = useState<PayoutAction | null>(null);
   const [outcome, setOutcome] = useConfirmation();
   const ActionSheet = action && SHEETS[action.kind];
+  // An open sheet keeps the claim that it warns about, but loses the account on a take-over.
+  const account =
+    query.data?.find(({ loanId }) => loanId === action?.payout.loanId)?.account ?? null;
   const suffix = query.hasNextPage ? '+' : '';
   const figures = query.data && [
     { label: t('payouts.waiting'), value: query.data.length + suffix },
@@ -47,7 +50,7 @@ export function PayoutsScreen(): ReactNode {
       />
       {ActionSheet && (
         <ActionSheet
-          payout={action.payout}
+          payout={{ ...action.payout, account }}
           onDone={(message) => {
             setOutcome(message);
             setAction(null);

@@ -1,3 +1,4 @@
+import type { Review } from '@ponleu/contract';
 import { isUndecided } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { RecordStatus } from '@/components/ui/record-status';
 import { Text } from '@/components/ui/text';
+import type { ReviewOutcome } from '@/hooks/use-review-flow';
 import { ApproveSheet } from './approve-sheet';
-import type { DecisionSheetProps } from './decision-sheet-props';
 import { DeclineSheet } from './decline-sheet';
 import { RetakeSheet } from './retake-sheet';
 
@@ -16,11 +17,24 @@ const DECISIONS = [
   { name: 'approve', variant: 'primary', Sheet: ApproveSheet },
 ] as const;
 
+interface DecisionBarProps {
+  review: Review;
+  onDone: (outcome: ReviewOutcome) => void;
+}
+
 /** An open sheet outlives a colleague's decision, so that its refusal can say who was first. */
-export function DecisionBar({ review, onDone }: Omit<DecisionSheetProps, 'onClose'>): ReactNode {
+export function DecisionBar({ review, onDone }: DecisionBarProps): ReactNode {
   const { t } = useTranslation();
   const [decision, setDecision] = useState<(typeof DECISIONS)[number] | null>(null);
   const { application } = review;
+
+  function closeSheet(): void {
+    setDecision(null);
+    if (application.decidedAt === null) return;
+    const { reviewerName: officer, fullName: name } = application;
+    onDone({ tone: 'warning', title: t('review.alreadyDecided', { officer, name }) });
+  }
+
   return (
     <>
       {application.retakes.length > 0 && (
@@ -48,11 +62,11 @@ export function DecisionBar({ review, onDone }: Omit<DecisionSheetProps, 'onClos
       {decision && (
         <decision.Sheet
           review={review}
-          onDone={(outcome) => {
+          onDone={(title) => {
             setDecision(null);
-            onDone(outcome);
+            onDone({ tone: 'success', title });
           }}
-          onClose={() => setDecision(null)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -18,7 +18,10 @@ export function QueueScreen(): ReactNode {
   const isSplit = useWindowDimensions().width >= SPLIT_VIEW_WIDTH;
   const queue = useQueue();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { previousOutcome, openNext, resetFlow } = useReviewFlow(queue, setSelectedId);
+  const { previousOutcome, isQueueExhausted, openNext, resetFlow } = useReviewFlow(
+    queue,
+    setSelectedId,
+  );
   const openApplication = useCallback(
     (id: string) => {
       resetFlow();
@@ -72,6 +75,7 @@ export function QueueScreen(): ReactNode {
               key={selectedId}
               applicationId={selectedId}
               previousOutcome={previousOutcome}
+              isQueueExhausted={isQueueExhausted}
               onDone={openNext}
             />
           )}

@@ -5,8 +5,10 @@ import { AuditTrail } from '@/components/audit/audit-trail';
 import { Banner } from '@/components/ui/banner';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useReview } from '@/hooks/use-review';
+import type { ReviewOutcome } from '@/hooks/use-review-flow';
 import { DecisionBar } from './decision-bar';
 import { ReviewAlerts } from './review-alerts';
 import { ReviewEvidence } from './review-evidence';
@@ -14,14 +16,16 @@ import { ReviewHistory } from './review-history';
 
 interface ReviewDetailProps {
   applicationId: string;
-  previousOutcome: string | null;
-  onDone: (outcome: string) => void;
+  previousOutcome: ReviewOutcome | null;
+  isQueueExhausted: boolean;
+  onDone: (outcome: ReviewOutcome) => void;
   onBack?: () => void;
 }
 
 export const ReviewDetail = memo(function ReviewDetail({
   applicationId,
   previousOutcome,
+  isQueueExhausted,
   onDone,
   onBack,
 }: ReviewDetailProps): ReactNode {
@@ -45,12 +49,21 @@ export const ReviewDetail = memo(function ReviewDetail({
       figures={figures}
       onBack={onBack}
       onRefresh={query.refetch}
-      footer={data && <DecisionBar review={data} onDone={onDone} />}
+      footer={
+        data && (
+          <>
+            <DecisionBar review={data} onDone={onDone} />
+            {isQueueExhausted && (
+              <Text variant="small" color="muted" align="center">
+                {t('review.queueExhausted')}
+              </Text>
+            )}
+          </>
+        )
+      }
       isFullWidth
     >
-      {previousOutcome !== null && (
-        <Banner tone="success" title={previousOutcome} message={t('review.nextOpened')} />
-      )}
+      {previousOutcome !== null && <Banner {...previousOutcome} message={t('review.nextOpened')} />}
       <QueryView query={query}>
         {(review) => (
           <>

@@ -11,12 +11,16 @@ function replaceApplication(id: string): void {
 }
 
 export function ReviewScreen({ applicationId }: { applicationId: string }): ReactNode {
-  const { previousOutcome, openNext } = useReviewFlow(useQueue(), replaceApplication);
+  const { previousOutcome, isQueueExhausted, openNext } = useReviewFlow(
+    useQueue(),
+    replaceApplication,
+  );
   return (
     <ReviewDetail
       key={applicationId}
       applicationId={applicationId}
       previousOutcome={previousOutcome}
+      isQueueExhausted={isQueueExhausted}
       onDone={openNext}
       onBack={goBack}
     />

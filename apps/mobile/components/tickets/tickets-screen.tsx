@@ -19,6 +19,8 @@ export function TicketsScreen(): ReactNode {
   const [ticketToAnswer, setTicketToAnswer] = useState<StaffTicket | null>(null);
   const [ticketToClose, setTicketToClose] = useState<StaffTicket | null>(null);
   const [draftsByTicketId, setDraftsByTicketId] = useState<Record<string, string>>({});
+  const getLatestTicket = (ticket: StaffTicket): StaffTicket =>
+    tickets.data?.find(({ id }) => id === ticket.id) ?? ticket;
   return (
     <>
       <ListScreen
@@ -50,7 +52,7 @@ export function TicketsScreen(): ReactNode {
       </ListScreen>
       {ticketToAnswer && (
         <ReplySheet
-          ticket={ticketToAnswer}
+          ticket={getLatestTicket(ticketToAnswer)}
           draft={draftsByTicketId[ticketToAnswer.id] ?? ''}
           onClose={(draft) => {
             setDraftsByTicketId({ ...draftsByTicketId, [ticketToAnswer.id]: draft });
@@ -59,7 +61,10 @@ export function TicketsScreen(): ReactNode {
         />
       )}
       {ticketToClose && (
-        <CloseTicketSheet ticket={ticketToClose} onClose={() => setTicketToClose(null)} />
+        <CloseTicketSheet
+          ticket={getLatestTicket(ticketToClose)}
+          onClose={() => setTicketToClose(null)}
+        />
       )}
     </>
   );
