@@ -3,10 +3,10 @@ import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 import { fontAssets } from '@/constants/typography';
 
-/** A browser must download the icon font, which outweighs all the others, so text does not wait for it. */
+/** Resolves when rendering may start. A browser draws each text when its font arrives, so it need not wait. */
 export async function loadFonts(): Promise<void> {
-  if (Platform.OS !== 'web') return loadAsync({ ...fontAssets, ...MaterialIcons.font });
-  await loadAsync(fontAssets);
-  // This rejects after 12 seconds, but the download continues and the icons then appear.
-  loadAsync(MaterialIcons.font).catch(() => undefined);
+  const fontLoad = loadAsync({ ...fontAssets, ...MaterialIcons.font });
+  // In a browser this rejects after 12 seconds, although the downloads continue.
+  if (Platform.OS === 'web') fontLoad.catch(() => undefined);
+  else await fontLoad;
 }
