@@ -13,6 +13,12 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 type PageItem<Name extends RouteName> = RouteReply<Name> extends Page<infer Item> ? Item : never;
 
+interface PagedQueryOptions {
+  enabled?: boolean;
+  /** Milliseconds for each loaded page. A poll refetches every page, so this keeps its traffic constant. */
+  refetchInterval?: number | false;
+}
+
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
@@ -21,7 +27,7 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Name extends RouteName>(
   name: Name,
   request: RouteRequest<Name> & { query?: object },
-  options: { enabled?: boolean; refetchInterval?: number | false } = {},
+  { enabled, refetchInterval = LIST_POLL_INTERVAL_MS }: PagedQueryOptions = {},
 ): PagedQuery<PageItem<Name>> {
   const { api } = useServices();
   return useInfiniteQuery({
@@ -36,7 +42,8 @@ export function usePagedQuery<Name extends RouteName>(
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<PageItem<Name>>,
     subscribed: useIsFocused(),
-    refetchInterval: LIST_POLL_INTERVAL_MS,
-    ...options,
+    enabled,
+    refetchInterval: ({ state }) =>
+      refetchInterval && refetchInterval * (state.data?.pages.length ?? 1),
   });
 }

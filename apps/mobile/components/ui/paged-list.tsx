@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
@@ -23,6 +23,19 @@ export interface PagedListProps<Item> {
   isFullWidth?: boolean;
 }
 
+type ListRowProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'isFullWidth'> & { item: Item };
+
+function ListRow<Item>({ item, renderItem, isFullWidth }: ListRowProps<Item>): ReactNode {
+  return (
+    <PageColumn isFullWidth={isFullWidth} style={styles.row}>
+      {renderItem(item)}
+    </PageColumn>
+  );
+}
+
+// The cast restores the type parameter, which memo drops.
+const MemoizedListRow = memo(ListRow) as typeof ListRow;
+
 /** A virtualized list with its loading, empty, error and offline states. It pages as it scrolls. */
 export function PagedList<Item>({
   query,
@@ -45,9 +58,7 @@ export function PagedList<Item>({
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => (
-        <PageColumn isFullWidth={isFullWidth} style={styles.row}>
-          {renderItem(item)}
-        </PageColumn>
+        <MemoizedListRow item={item} renderItem={renderItem} isFullWidth={isFullWidth} />
       )}
       onEndReached={loadNextPage}
       maxToRenderPerBatch={4}
