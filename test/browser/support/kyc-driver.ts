@@ -14,7 +14,7 @@ export function createKycDriver(page: Page, language: Language = 'en') {
   const pressContinue = () => getButton('common.continue').click();
 
   async function selectDate(name: string, date: string) {
-    const [year, month, day] = date.split('-');
+    const [year, month, day] = date.split('-') as [string, string, string];
     for (const [part, value] of Object.entries({ day, month, year })) {
       const label = `${t(`common.profile.${name}`)}: ${t(`common.dateParts.${part}`)}`;
       await page.getByRole('combobox', { name: label, exact: true }).selectOption(value);
