@@ -41,6 +41,9 @@ for (const [language, width] of [
 
       await clickButton(page, t('statements.report.post'));
       await expect(page.getByRole('dialog').getByText('$1.97')).toBeVisible();
+      await expect(page.getByRole('dialog')).toContainText(
+        t('statements.report.notUsd', { count: 1 }),
+      );
       await checkScreen(page, `statement-confirm-${language}`);
       await clickButton(page, t('statements.confirm.action'));
       await expect(page.getByText(t('statements.report.posted', { count: 197 }))).toBeVisible();
@@ -94,6 +97,21 @@ for (const [language, width] of [
   });
 }
 
+test("opening the next receipt clears the last one's confirmation", async ({ page, server }) => {
+  const officer = await server.getOfficer();
+  await commitStatement(officer, buildCredits(2, ['']));
+  await openApp(page, officer, { path: '/staff/receipts' });
+  await clickButton(page, 'Not a repayment');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Bank interest');
+  await clickButton(page, 'Mark as not a repayment');
+  const confirmation = page.getByText('The receipt was marked');
+  await confirmation.waitFor();
+
+  await clickButton(page, 'Assign to a loan');
+
+  await expect(confirmation).toBeHidden();
+});
+
 test('a refused statement shows its line and keeps the text', async ({ page, server }) => {
   const text = 'Date\tAmount\tReference\n02/01/2027\t5.00\tx';
   await openApp(page, await server.getOfficer(), { path: '/staff/statements' });
@@ -102,6 +120,15 @@ test('a refused statement shows its line and keeps the text', async ({ page, ser
   await expect(page.getByRole('alert')).toContainText('Line 2: the date “02/01/2027” is ambiguous');
   await expect(page.getByRole('textbox', { name: 'Statement rows' })).toHaveValue(text);
   await checkScreen(page, 'statement-refused');
+});
+
+test('a refusal is in view on a small phone', async ({ page, server }) => {
+  const t = loadTranslator('km');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, await server.getOfficer(), { path: '/staff/statements', language: 'km' });
+  await page.getByRole('textbox', { name: t('statements.paste.label') }).fill('No header');
+  await clickButton(page, t('statements.paste.preview'));
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 0.5 });
 });
 
 test("a receipt that is dated before the loan is assigned on the officer's date", async ({

@@ -73,6 +73,12 @@ test('with --commit, the command posts and shows progress', async ({
   ]);
 });
 
+test('the command says that its totals exclude other currencies', ({ server }) => {
+  const credit = { time: TIME, amount: '72000', currency: 'KHR' };
+  const { stdout } = runImport(server, buildStatement([credit]));
+  expect(stdout).toContain('Not in US dollars, so not in these amounts: 1');
+});
+
 test.for([
   [/^Cannot read the statement: ENOENT.*\n$/, null],
   [/^Line 2: the amount “n\/a” cannot be read.*\n$/, buildStatement([{ amount: 'n/a' }])],

@@ -42,6 +42,7 @@ export function PasteStep({ text, onChangeText, onPreviewed }: PasteStepProps): 
     >
       <Card title={t('statements.paste.title')}>
         <Text color="muted">{t('statements.paste.instructions')}</Text>
+        {text !== '' && <ErrorBanner error={preview.error} />}
         {text.length > MAX_EDITABLE_LENGTH ? (
           <Banner
             icon="content-paste"
@@ -61,7 +62,6 @@ export function PasteStep({ text, onChangeText, onPreviewed }: PasteStepProps): 
             style={styles.input}
           />
         )}
-        {text !== '' && <ErrorBanner error={preview.error} />}
         {text !== '' && (
           <Button
             variant="text"

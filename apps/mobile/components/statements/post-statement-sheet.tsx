@@ -6,20 +6,19 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { NonUsdNotice } from './report-notices';
 
 interface PostStatementSheetProps {
-  totals: StatementReport['totals'];
+  report: StatementReport;
   command: { isPending: boolean; error: Error | null };
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function PostStatementSheet({
-  totals: { matched, unmatched },
-  ...sheet
-}: PostStatementSheetProps): ReactNode {
+export function PostStatementSheet({ report, ...sheet }: PostStatementSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
+  const { matched, unmatched } = report.totals;
   return (
     <ConfirmSheet
       {...sheet}
@@ -37,6 +36,7 @@ export function PostStatementSheet({
           value={formatAmount(unmatched.amount)}
         />
       </Card>
+      <NonUsdNotice report={report} />
       <Text>{t('statements.confirm.message')}</Text>
     </ConfirmSheet>
   );

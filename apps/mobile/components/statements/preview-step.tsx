@@ -34,7 +34,7 @@ export function PreviewStep({ text, preview, onBack, onPosted }: PreviewStepProp
       <ReportList report={preview} />
       {isConfirming && (
         <PostStatementSheet
-          totals={preview.totals}
+          report={preview}
           command={command}
           onConfirm={() => command.sendText(text, onPosted)}
           onClose={() => setIsConfirming(false)}

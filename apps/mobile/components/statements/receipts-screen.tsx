@@ -21,6 +21,10 @@ export function ReceiptsScreen(): ReactNode {
   const [completedKind, setCompletedKind] = useState<ReceiptAction['kind'] | null>(null);
   const receipts = useReceipts(status);
   useFocusEffect(useCallback(() => () => setCompletedKind(null), []));
+  const openSheet = useCallback((selected: ReceiptAction): void => {
+    setCompletedKind(null);
+    setAction(selected);
+  }, []);
   const closeSheet = (kind: ReceiptAction['kind'] | null): void => {
     setCompletedKind(kind);
     setAction(null);
@@ -36,7 +40,7 @@ export function ReceiptsScreen(): ReactNode {
         }}
         query={receipts}
         getKey={(receipt) => receipt.id}
-        renderItem={(receipt) => <ReceiptCard receipt={receipt} onAction={setAction} />}
+        renderItem={(receipt) => <ReceiptCard receipt={receipt} onAction={openSheet} />}
         empty={{
           icon: 'task-alt',
           title: t(`statements.receipts.emptyTitles.${status}`),

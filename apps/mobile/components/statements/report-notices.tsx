@@ -1,4 +1,4 @@
-import { hasConflict, type StatementReport } from '@ponleu/contract';
+import { countNonUsdCredits, hasConflict, type StatementReport } from '@ponleu/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,12 @@ import { Banner } from '@/components/ui/banner';
 
 export function hasNewCredits({ totals }: StatementReport): boolean {
   return totals.matched.count + totals.unmatched.count > 0;
+}
+
+export function NonUsdNotice({ report }: { report: StatementReport }): ReactNode {
+  const { t } = useTranslation();
+  const count = countNonUsdCredits(report.rows);
+  return count > 0 && <Banner tone="neutral" message={t('statements.report.notUsd', { count })} />;
 }
 
 /** What an import did, and what is left for the officer. */
@@ -35,6 +41,7 @@ export function ReportNotices({ report }: { report: StatementReport }): ReactNod
           message={t('statements.report.conflicts', { count: conflictCount })}
         />
       )}
+      <NonUsdNotice report={report} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  countNonUsdCredits,
   hasConflict,
   MAX_STATEMENT_BYTES,
   STATEMENT_OUTCOMES,
@@ -59,6 +60,8 @@ function printReport({ isCommitted, totals, skippedRowCount, rows }: StatementRe
     const { count, amount } = totals[outcome];
     console.log(`${OUTCOME_LABELS[outcome]}: ${count} (${formatUsd(parseCents(amount))})`);
   }
+  const nonUsdCount = countNonUsdCredits(rows);
+  if (nonUsdCount > 0) console.log(`Not in US dollars, so not in these amounts: ${nonUsdCount}`);
   console.log(`Not credits (money out, totals and balances): ${skippedRowCount}\n`);
   console.log(
     isCommitted

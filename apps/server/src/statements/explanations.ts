@@ -9,8 +9,8 @@ import {
 
 const EXPLANATIONS: Record<UnmatchedReason | DuplicateReason, LocalizedText> = {
   not_usd: {
-    en: 'It was not credited in US dollars.',
-    km: 'ប្រាក់នេះមិនបានចូលគណនីជាដុល្លារអាមេរិកទេ។',
+    en: 'It was not credited in US dollars, so it cannot be assigned. If it is a repayment, convert it at the bank and record the dollar transfer under Payments.',
+    km: 'ប្រាក់នេះមិនបានចូលគណនីជាដុល្លារអាមេរិកទេ ដូច្នេះមិនអាចភ្ជាប់បានទេ។ បើជាការសងប្រាក់ សូមប្ដូរជាដុល្លារនៅធនាគារ រួចកត់ត្រាការផ្ទេរជាដុល្លារនោះក្នុង «ប្រាក់សង»។',
   },
   impossible_date: {
     en: 'Its date does not exist, or was in the future at the import.',
@@ -45,8 +45,8 @@ const EXPLANATIONS: Record<UnmatchedReason | DuplicateReason, LocalizedText> = {
     km: 'ប្រាក់នេះចូលមុនថ្ងៃបើកផ្ដល់ប្រាក់កម្ចីដែលមានលេខយោងនេះ។',
   },
   possibly_typed: {
-    en: 'An officer recorded a payment with this loan, amount and date under another bank ID. It may be the same payment, mistyped.',
-    km: 'មន្ត្រីបានកត់ត្រាការសងប្រាក់ដែលមានប្រាក់កម្ចី ចំនួន និងថ្ងៃដូចគ្នា ក្រោមលេខប្រតិបត្តិការផ្សេង។ វាអាចជាការសងតែមួយ ដែលវាយលេខខុស។',
+    en: 'An officer recorded a payment with this loan, amount and date under another bank ID. If that ID was mistyped, reverse that payment before you assign this one.',
+    km: 'មន្ត្រីបានកត់ត្រាការសងប្រាក់ដែលមានប្រាក់កម្ចី ចំនួន និងថ្ងៃដូចគ្នា ក្រោមលេខប្រតិបត្តិការផ្សេង។ បើលេខនោះវាយខុស សូមបញ្ច្រាសការសងនោះជាមុន រួចទើបភ្ជាប់ប្រាក់ចូលនេះ។',
   },
   reversed: {
     en: 'It was posted to a loan, and that payment was reversed.',

@@ -56,6 +56,11 @@ export function hasConflict({ reason }: StatementRow): boolean {
   return CONFLICT_REASONS.some((conflict) => conflict === reason);
 }
 
+/** A report's totals count these credits, but exclude their amounts. */
+export function countNonUsdCredits(rows: StatementRow[]): number {
+  return rows.filter(({ currency }) => currency !== 'USD').length;
+}
+
 export const statementReportSchema = z.object({
   isCommitted: z.boolean(),
   totals: z.record(
