@@ -1,8 +1,9 @@
-import type { Application, Loan, RouteName, RouteReply } from '@ponleu/contract';
+import type { Application, Loan } from '@ponleu/contract';
 import { isApplicationOpen } from '@ponleu/rules';
-import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCommand, type Command } from '@/hooks/use-command';
+import { useCachingCommand } from '@/hooks/use-caching-command';
+import type { Command } from '@/hooks/use-command';
 
 const OPEN_APPLICATION_POLL_INTERVAL_MS = 30_000;
 
@@ -19,23 +20,6 @@ export function useApplication(id: string): ApiQuery<'getApplication'> {
         state.data && isApplicationOpen(state.data.status) && OPEN_APPLICATION_POLL_INTERVAL_MS,
     },
   );
-}
-
-/** Caches a command's outcome, so the next screen does not wait for a refetch on a weak signal. */
-function useCachingCommand<Name extends RouteName>(
-  name: Name,
-  cacheReply: (queryClient: QueryClient, reply: RouteReply<Name>) => void,
-): Command<Name> {
-  const queryClient = useQueryClient();
-  const command = useCommand(name);
-  return {
-    ...command,
-    sendRequest: (request, onSuccess) =>
-      command.sendRequest(request, (reply) => {
-        cacheReply(queryClient, reply);
-        onSuccess?.(reply);
-      }),
-  };
 }
 
 function cacheApplication(queryClient: QueryClient, application: Application): void {

@@ -1,8 +1,9 @@
 import { MAX_PAGE_SIZE, type Profile } from '@ponleu/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCommand, type Command } from '@/hooks/use-command';
+import { useCachingCommand } from '@/hooks/use-caching-command';
+import type { Command } from '@/hooks/use-command';
 import { isRefusal } from '@/lib/api/errors';
 import { useServices } from '@/lib/services';
 
@@ -23,16 +24,9 @@ export function useProfile(): UseQueryResult<Profile | null> {
 }
 
 export function useSaveProfile(): Command<'saveProfile'> {
-  const queryClient = useQueryClient();
-  const command = useCommand('saveProfile');
-  return {
-    ...command,
-    sendRequest: (request, onSuccess) =>
-      command.sendRequest(request, (profile) => {
-        queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
-        onSuccess?.(profile);
-      }),
-  };
+  return useCachingCommand('saveProfile', (queryClient, profile) =>
+    queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
+  );
 }
 
 export function useDocuments(): ApiQuery<'listDocuments'> {

@@ -1,5 +1,6 @@
-import type { ListedNotice } from '@ponleu/contract';
-import { useCommand, type Command } from '@/hooks/use-command';
+import type { Home, ListedNotice } from '@ponleu/contract';
+import { useCachingCommand } from '@/hooks/use-caching-command';
+import type { Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { useStaffCommand } from '@/hooks/use-staff-command';
 
@@ -8,7 +9,9 @@ export function useNotices(): PagedQuery<ListedNotice> {
 }
 
 export function useCreateNotice(): Command<'createNotice'> {
-  return useCommand('createNotice');
+  return useCachingCommand('createNotice', (queryClient, notice) =>
+    queryClient.setQueryData<Home>(['getHome', {}], (home) => home && { ...home, notice }),
+  );
 }
 
 export function useDismissNotice(): Command<'dismissNotice'> {
