@@ -67,6 +67,27 @@ test('acceptance 10: one month into US$100 over 3 months, the payoff is 103.50',
   await checkScreen(page, 'repay-payoff-en');
 });
 
+test('after an early payoff, the schedule shows the interest that was saved', async ({
+  page,
+  server,
+}) => {
+  const { borrower, loan } = await server.createActiveLoan();
+  await server.recordPayment(loan, '51.75');
+  await openApp(page, borrower, { path: `/loan/${loan.id}` });
+
+  await expect(page.getByRole('group', { name: 'Interest saved' })).toContainText('$1.50');
+});
+
+test('"I have paid" is confirmed even when Home cannot be refetched', async ({ page, server }) => {
+  const { borrower } = await server.createActiveLoan();
+  await openApp(page, borrower, { path: '/repay' });
+  await page.getByRole('button', { name: 'I have paid' }).click();
+  await page.route('**/loans/current', (route) => route.abort());
+  await page.getByRole('button', { name: 'Tell Ponleu' }).click();
+
+  await expect(getVisibleText(page, 'We are checking your $17.75')).toBeVisible();
+});
+
 test('offline, Repay shows the last figures with their time', async ({ page, context, server }) => {
   const { borrower, loan } = await server.createActiveLoan();
   await openApp(page, borrower, { path: '/repay' });

@@ -1,4 +1,5 @@
 import type { Installment, Loan } from '@ponleu/contract';
+import { formatUsd, parseCents } from '@ponleu/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
@@ -14,6 +15,8 @@ function InstallmentRows({ installment }: { installment: Installment }): ReactNo
   const { seq, dueDate, dueDay, amountDue, amountPaid, amountUnpaid, lateFee, status } =
     installment;
   const isPaidExactly = status === 'paid' && amountPaid === amountDue;
+  const savedCents =
+    status === 'paid' ? parseCents(amountDue) + parseCents(lateFee) - parseCents(amountPaid) : 0;
   return (
     <Column gap="xs">
       <Row wrap justify="space-between">
@@ -29,6 +32,9 @@ function InstallmentRows({ installment }: { installment: Installment }): ReactNo
       )}
       {amountPaid !== '0.00' && !isPaidExactly && (
         <DetailRow label={t('loan.paid')} value={formatAmount(amountPaid)} />
+      )}
+      {savedCents > 0 && (
+        <DetailRow label={t('loan.interestSaved')} value={formatUsd(savedCents)} />
       )}
       {status !== 'paid' && amountUnpaid !== amountDue && (
         <DetailRow label={t('loan.leftToPay')} value={formatAmount(amountUnpaid)} />
