@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { readStatement } from '../../src/statements/reader/read-statement';
 import {
@@ -162,6 +163,13 @@ test('a header without rows has no credits', async () => {
 test('Khmer and bilingual titles name the columns', async () => {
   const file = 'កាលបរិច្ឆេទ,ចំនួនទឹកប្រាក់ / Amount,លេខយោង,លេខប្រតិបត្តិការ\n2027-03-02,5,x,T1';
   expect(await summarizeCredits(file)).toEqual(['2027-03-02 00:00 | 500 USD | T1 | x']);
+});
+
+test('a chart sheet in a workbook is skipped', async () => {
+  const files = unzipSync(buildWorkbook([], TABLE));
+  const path = 'xl/_rels/workbook.xml.rels';
+  files[path] = strToU8(strFromU8(files[path]).replace('/worksheet"', '/chartsheet"'));
+  expect(await summarizeCredits(Buffer.from(zipSync(files)))).toEqual(BANK_CREDITS);
 });
 
 test('xlsx date, number and formula cells are read by value', async () => {

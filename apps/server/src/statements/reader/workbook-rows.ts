@@ -67,7 +67,8 @@ export async function readWorkbookRows(bytes: Buffer): Promise<SourceRow[]> {
   try {
     if (getInflatedSize(bytes) > MAX_INFLATED_BYTES || countPaddedCells(bytes) > MAX_CELL_COUNT)
       throw new Refusal('statement_too_large');
-    return (await readWorkbook(bytes)).flatMap(({ data }) =>
+    // `data` is undefined for a chart sheet.
+    return (await readWorkbook(bytes)).flatMap(({ data = [] }) =>
       data.map((values, index) => ({ line: index + 1, cells: values.map(formatCell) })),
     );
   } catch (error) {
