@@ -5,12 +5,11 @@ import { expect, test } from 'vitest';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 const UNBUNDLED_PATH_PATTERN = /^(__tests__|dist|node_modules|\.expo|app\.config)|\.d\.ts$/;
+const TYPE_IMPORT_PATTERN = /^import type [^;]+;/gm;
 const OWN_MODULE_PATTERN = /^(\.|@\/|@ponleu\/)/;
 
-/** Transpiling removes the imports that are only types. */
 function listRuntimeImports(path: string) {
-  const options = { module: typescript.ModuleKind.ESNext, jsx: typescript.JsxEmit.Preserve };
-  const code = typescript.transpile(readFileSync(path, 'utf8'), options, path);
+  const code = readFileSync(path, 'utf8').replace(TYPE_IMPORT_PATTERN, '');
   return typescript.preProcessFile(code, true, true).importedFiles.map(({ fileName }) => fileName);
 }
 
