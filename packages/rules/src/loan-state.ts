@@ -55,6 +55,7 @@ export interface LoanState {
   nextLateFee: { date: IsoDate; amountCents: Cents } | null;
   lateFeeCharges: { date: IsoDate; seq: number; amountCents: Cents }[];
   lateFeesCents: Cents;
+  unpaidLateFeesCents: Cents;
   waivedCents: Cents;
   waivableCents: Cents;
   /** Interest for the periods begun. */
@@ -169,6 +170,8 @@ export function summarizeAccount(
         }))
       : [],
     lateFeesCents: account.lateFeesCents,
+    unpaidLateFeesCents:
+      account.lateFeesCents - sumBy(account.installments, (item) => item.lateFeePaidCents),
     waivedCents: account.waivedCents,
     waivableCents: account.getWaivable(),
     accruedInterestCents: account.getInterest(),

@@ -65,7 +65,12 @@ describe('late fees', () => {
 
   test('a payment goes to fees first, so the installment stays late', () => {
     const state = replayToDay(terms, [createPayment(3550, 34)], 35);
-    expect(state).toMatchObject({ status: 'overdue', lateFeesCents: 300, nextPaymentCents: 300 });
+    expect(state).toMatchObject({
+      status: 'overdue',
+      lateFeesCents: 300,
+      unpaidLateFeesCents: 100,
+      nextPaymentCents: 300,
+    });
   });
 
   test('a payment on the last day of grace leaves no fee and no mark', () => {

@@ -5,6 +5,7 @@ import { DetailRow } from '@/components/ui/detail-row';
 import { HeroCard } from '@/components/ui/hero-card';
 import { LoanStatusPill } from '@/components/ui/record-status';
 import { useFormat } from '@/hooks/use-format';
+import { LateFeesNote } from './late-fees-note';
 
 /** The balance and what comes next. `children` is the card's action. */
 export function LoanHero({ loan, children }: { loan: Loan; children?: ReactNode }): ReactNode {
@@ -25,6 +26,7 @@ export function LoanHero({ loan, children }: { loan: Loan; children?: ReactNode 
   }
   return (
     <HeroCard label={t('common.terms.balance')} amount={formatAmount(loan.balance)} badge={badge}>
+      <LateFeesNote loan={loan} />
       {loan.nextDueDate === null ? (
         <DetailRow isOnDark label={t('loan.paidTotal')} value={formatAmount(loan.paidTotal)} />
       ) : (

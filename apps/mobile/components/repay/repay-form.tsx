@@ -1,6 +1,7 @@
 import type { Home, Loan } from '@ponleu/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LateFeesNote } from '@/components/loan/late-fees-note';
 import { LatenessBanner } from '@/components/loan/lateness-banner';
 import { Button } from '@/components/ui/button';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -39,6 +40,7 @@ export function RepayForm({ loan, nextDueDate, payTo, notice }: RepayFormProps):
         label={t(isPayoff ? 'common.terms.payoff' : 'repay.amountToPay')}
         amount={formatAmount(amount)}
       >
+        <LateFeesNote loan={loan} />
         {!isPayoff && (
           <DetailRow
             isOnDark

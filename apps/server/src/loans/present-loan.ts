@@ -61,6 +61,7 @@ export function presentLoan(snapshot: LoanSnapshot): Loan {
     daysPastDue: state.daysPastDue,
     wasEverLate: state.wasEverLate,
     lateFeesTotal: formatDecimal(state.lateFeesCents),
+    lateFeesUnpaid: formatDecimal(state.unpaidLateFeesCents),
     lateFeeCharges: state.lateFeeCharges.map(({ date, seq, amountCents }) => ({
       date,
       seq,

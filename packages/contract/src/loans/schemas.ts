@@ -101,6 +101,7 @@ export const loanSchema = costSchema
     daysPastDue: z.int(),
     wasEverLate: z.boolean(),
     lateFeesTotal: decimalSchema,
+    lateFeesUnpaid: decimalSchema,
     lateFeeCharges: z.array(z.object({ date: dateSchema, seq: z.int(), amount: decimalSchema })),
     nextLateFee: z.object({ date: dateSchema, amount: decimalSchema }).nullable(),
     waivableAmount: decimalSchema,
