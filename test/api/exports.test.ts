@@ -162,3 +162,11 @@ test('a period that ends before it starts is refused', async ({ server }) => {
 
   expect(response.status).toBe(400);
 });
+
+test('the loans export leaves out the account of a loan that awaits its payout', async ({
+  server,
+}) => {
+  await server.createSignedLoan();
+
+  expect(await readExport(server, 'loans')).toMatchObject([{ 'ABA account': '' }]);
+});

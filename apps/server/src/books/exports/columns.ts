@@ -7,7 +7,8 @@ export const LOAN_COLUMNS: CsvColumns<LoanExportRow> = {
   Reference: (loan) => formatIdentifier(loan.paymentRef),
   Borrower: (loan) => loan.borrowerName,
   Phone: (loan) => formatPhone(loan.phone).replaceAll(' ', '-'),
-  'ABA account': (loan) => formatNineDigits(loan.abaAccountNo, '-'),
+  // Until the payout, only the officer who has claimed it sees the account.
+  'ABA account': (loan) => loan.disbursedAt && formatNineDigits(loan.abaAccountNo, '-'),
   Status: (loan) => loan.status,
   Principal: (loan) => loan.principalCents,
   Months: (loan) => String(loan.termMonths),
