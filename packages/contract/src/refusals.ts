@@ -6,7 +6,6 @@ import { commonRefusals } from './common/refusals';
 import { documentRefusals } from './documents/refusals';
 import { loanRefusals } from './loans/refusals';
 import { noticeRefusals } from './notices/refusals';
-import { payoutRefusals } from './payouts/refusals';
 import { statementRefusals } from './statements/refusals';
 import { supportRefusals } from './support/refusals';
 
@@ -17,7 +16,6 @@ export const refusals = {
   ...borrowerRefusals,
   ...documentRefusals,
   ...applicationRefusals,
-  ...payoutRefusals,
   ...loanRefusals,
   ...noticeRefusals,
   ...supportRefusals,

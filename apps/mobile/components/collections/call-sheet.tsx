@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/staff/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLogContact, useRecordCallOutcome } from '@/hooks/use-collections';

@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/staff/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { RadioGroup } from '@/components/ui/choice';
 import { FormTextField } from '@/components/ui/form-text-field';

@@ -3,7 +3,7 @@ import { routes, type Holiday } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/staff/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { DetailRow } from '@/components/ui/detail-row';
 import { FormTextField } from '@/components/ui/form-text-field';

@@ -4,7 +4,7 @@ import { normalizePaymentRef, parsePaymentRef, PAYMENT_REF_LENGTH } from '@ponle
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardPrompt } from '@/components/staff/use-discard-prompt';
+import { useDiscardPrompt } from '@/components/ui/use-discard-prompt';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';

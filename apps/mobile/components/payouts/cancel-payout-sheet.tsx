@@ -3,7 +3,7 @@ import { routes } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/staff/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, getCambodiaDate } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/staff/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Select } from '@/components/ui/select';

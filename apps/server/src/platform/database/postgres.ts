@@ -8,6 +8,8 @@ import type { Connection } from './sql';
 
 const MAX_TRANSACTION_ATTEMPTS = 5;
 const CONNECT_TIMEOUT_MS = 5_000;
+/** Far above the slowest report. It frees a connection whose server has stopped answering. */
+const QUERY_TIMEOUT_MS = 120_000;
 
 export interface PostgresOptions {
   url: string;
@@ -45,6 +47,7 @@ export function createPostgresDatabase({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
   });

@@ -17,13 +17,13 @@ export function useDiscardPrompt(isDirty: boolean, onClose: () => void): Discard
   return {
     prompt: (
       <>
-        <Banner tone="warning" icon="edit-note" message={t('collections.discard.prompt')} />
+        <Banner tone="warning" icon="edit-note" message={t('common.discard.prompt')} />
         <Button
           variant="secondary"
-          label={t('collections.discard.cancel')}
+          label={t('common.discard.cancel')}
           onPress={() => setIsOpen(false)}
         />
-        <Button variant="dangerTint" label={t('collections.discard.confirm')} onPress={onClose} />
+        <Button variant="dangerTint" label={t('common.discard.confirm')} onPress={onClose} />
       </>
     ),
     requestClose: onClose,

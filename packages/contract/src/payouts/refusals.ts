@@ -1,3 +1,0 @@
-import type { RefusalTable } from '../common/refusals';
-
-export const payoutRefusals = {} satisfies RefusalTable;
