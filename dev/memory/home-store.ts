@@ -29,7 +29,10 @@ export function createHomeStore(tables: MemoryTables): HomeStore {
           : null,
         lastApplication: tables.selectRows(applications, isOwn).at(-1) ?? null,
         unreadCount: ownMessages.filter(({ readAt }) => readAt === null).length,
-        recentMessages: ownMessages.slice(-RECENT_MESSAGE_COUNT).reverse(),
+        recentMessages: ownMessages
+          .slice(-RECENT_MESSAGE_COUNT)
+          .reverse()
+          .map((message) => ({ ...message, kind: message.content.kind })),
       };
     },
   };

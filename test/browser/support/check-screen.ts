@@ -55,6 +55,7 @@ export async function checkScreen(page: Page, name: string) {
         .map((animation) => animation.finished),
     ),
   );
+  await page.evaluate(async () => void (await document.fonts.ready));
   const { SCREENSHOT_DIRECTORY } = process.env;
   if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, join(SCREENSHOT_DIRECTORY, name));
   expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);

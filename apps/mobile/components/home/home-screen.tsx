@@ -1,7 +1,7 @@
 import type { Home } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageCard } from '@/components/inbox/message-card';
+import { MessageSummaryCard } from '@/components/inbox/message-card';
 import { LatenessBanner } from '@/components/loan/lateness-banner';
 import { NoticeBanner } from '@/components/repay/notice-banner';
 import { Banner } from '@/components/ui/banner';
@@ -39,7 +39,7 @@ function HomeContent({ home }: { home: Home }): ReactNode {
             {t('home.recentMessages')}
           </Text>
           {home.recentMessages.map((message) => (
-            <MessageCard key={message.id} message={message} />
+            <MessageSummaryCard key={message.id} message={message} />
           ))}
         </Column>
       )}

@@ -1,4 +1,4 @@
-import type { Message, MessageKind } from '@ponleu/contract';
+import type { Message, MessageKind, MessageSummary } from '@ponleu/contract';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,12 +35,42 @@ const propertiesByKind: Record<MessageKind, KindProperties> = {
   support_reply: { subject: 'support', icon: 'support-agent', tone: 'info' },
 };
 
-/** Opens the message's subject, and marks the message as read. */
-export const MessageCard = memo(function MessageCard({ message }: { message: Message }): ReactNode {
+interface MessageLayoutProps {
+  message: MessageSummary;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function MessageLayout({ message, onPress, children }: MessageLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const { icon, tone } = propertiesByKind[message.kind];
+  return (
+    <LinkCard onPress={onPress}>
+      <Row>
+        <Icon name={icon} color={tones[tone].text} />
+        <Text variant="strong">{message.title}</Text>
+      </Row>
+      {children}
+      <Row wrap>
+        {message.readAt === null && <StatusPill label={t('inbox.unread')} tone="warning" />}
+        <Text variant="caption" color="muted">
+          {formatDateTime(message.createdAt)}
+        </Text>
+      </Row>
+    </LinkCard>
+  );
+}
+
+/** Leads to the inbox, which has the message's text. */
+export function MessageSummaryCard({ message }: { message: MessageSummary }): ReactNode {
+  return <MessageLayout message={message} onPress={() => router.navigate('/inbox')} />;
+}
+
+/** Opens the message's subject, and marks the message as read. */
+export const MessageCard = memo(function MessageCard({ message }: { message: Message }): ReactNode {
   const markRead = useMarkMessageRead();
-  const { subject, icon, tone } = propertiesByKind[message.kind];
+  const { subject } = propertiesByKind[message.kind];
   const isUnread = message.readAt === null;
 
   function openSubject(): void {
@@ -50,18 +80,8 @@ export const MessageCard = memo(function MessageCard({ message }: { message: Mes
   }
 
   return (
-    <LinkCard onPress={openSubject}>
-      <Row>
-        <Icon name={icon} color={tones[tone].text} />
-        <Text variant="strong">{message.title}</Text>
-      </Row>
+    <MessageLayout message={message} onPress={openSubject}>
       <Text color={isUnread ? 'default' : 'muted'}>{message.body}</Text>
-      <Row wrap>
-        {isUnread && <StatusPill label={t('inbox.unread')} tone="warning" />}
-        <Text variant="caption" color="muted">
-          {formatDateTime(message.createdAt)}
-        </Text>
-      </Row>
-    </LinkCard>
+    </MessageLayout>
   );
 });

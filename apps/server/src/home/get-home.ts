@@ -9,7 +9,7 @@ import {
 import { presentApplication } from '../applications/present-application';
 import { presentLoan } from '../loans/present-loan';
 import { createSnapshot } from '../loans/snapshot';
-import { presentMessage } from '../messages/present-message';
+import { presentMessageSummary } from '../messages/present-message';
 import { presentNotice } from '../notices/present-notice';
 import type { UserContext } from '../platform/context';
 import { requireFound } from '../platform/refusal';
@@ -52,6 +52,8 @@ export async function getHome(context: UserContext): Promise<Home> {
     payTo: services.lender.payTo,
     notice: current?.notice ? presentNotice(current.notice) : null,
     unreadCount: records.unreadCount,
-    recentMessages: records.recentMessages.map((message) => presentMessage(message, language)),
+    recentMessages: records.recentMessages.map((message) =>
+      presentMessageSummary(message, language),
+    ),
   };
 }

@@ -1,3 +1,4 @@
+import type { MessageKind } from '@ponleu/contract';
 import { eq, sql } from 'drizzle-orm';
 import { applications } from '../applications/tables';
 import { profiles } from '../borrowers/tables';
@@ -14,13 +15,7 @@ const loanCodec = createJsonRowCodec(loans);
 const entryCodec = createJsonRowCodec(loanEntries);
 const noticeCodec = createJsonRowCodec(paymentNotices);
 const applicationCodec = createJsonRowCodec(applications, ['id', 'status', 'decidedAt']);
-const messageCodec = createJsonRowCodec(messages, [
-  'id',
-  'subjectId',
-  'content',
-  'createdAt',
-  'readAt',
-]);
+const messageCodec = createJsonRowCodec(messages, ['id', 'createdAt', 'readAt']);
 
 type JsonRow = unknown[];
 type HomeJson = [
@@ -29,7 +24,7 @@ type HomeJson = [
   current: [loan: JsonRow, entries: JsonRow[], notice: JsonRow | null] | null,
   lastApplication: JsonRow | null,
   unreadCount: number,
-  recentMessages: JsonRow[],
+  recentMessages: [kind: MessageKind, message: JsonRow][],
 ];
 
 const HOME_JSON = sql<HomeJson>`json_build_array(
@@ -46,7 +41,8 @@ const HOME_JSON = sql<HomeJson>`json_build_array(
   (select ${applicationCodec.expression} from ${applications} where ${applications.userId} = borrower.id
     order by ${applications.submittedAt} desc, ${applications.id} desc limit 1),
   (select count(*) from ${messages} where ${messages.userId} = borrower.id and ${messages.readAt} is null),
-  array(select ${messageCodec.expression} from ${messages} where ${messages.userId} = borrower.id
+  array(select json_build_array(${messages.content} -> 'kind', ${messageCodec.expression})
+    from ${messages} where ${messages.userId} = borrower.id
     order by ${messages.createdAt} desc, ${messages.id} desc limit ${sql.raw(String(RECENT_MESSAGE_COUNT))})
 )`;
 
@@ -73,7 +69,7 @@ function decodeHome([
       : null,
     lastApplication: lastApplication && applicationCodec.decodeRow(lastApplication),
     unreadCount,
-    recentMessages: recentMessages.map(messageCodec.decodeRow),
+    recentMessages: recentMessages.map(([kind, row]) => ({ kind, ...messageCodec.decodeRow(row) })),
   };
 }
 

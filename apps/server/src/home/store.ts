@@ -1,7 +1,7 @@
 import type { ApplicationRecord } from '../applications/tables';
 import type { ProfileRecord } from '../borrowers/tables';
 import type { EntryRecord, LoanRecord } from '../loans/tables';
-import type { MessageRecord } from '../messages/tables';
+import type { MessageHeader } from '../messages/tables';
 import type { NoticeRecord } from '../notices/tables';
 
 export const RECENT_MESSAGE_COUNT = 2;
@@ -15,7 +15,7 @@ export interface HomeRecords {
   lastApplication: Pick<ApplicationRecord, 'id' | 'status' | 'decidedAt'> | null;
   unreadCount: number;
   /** Newest first. */
-  recentMessages: Pick<MessageRecord, 'id' | 'subjectId' | 'content' | 'createdAt' | 'readAt'>[];
+  recentMessages: MessageHeader[];
 }
 
 export interface HomeStore {

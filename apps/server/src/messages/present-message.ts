@@ -7,13 +7,14 @@ import {
   type Language,
   type LocalizedText,
   type Message,
+  type MessageSummary,
 } from '@ponleu/contract';
 import { formatUsd, type Cents, type DocumentSlot, type IsoDate } from '@ponleu/rules';
 import { APPLICATION_TEXTS, DECLINE_TEXTS, PHOTO_NAMES } from './application-texts';
 import { LOAN_TEXTS } from './loan-texts';
 import type { MessageContent, Shortfall } from './message-content';
 import { MESSAGE_TITLES } from './message-titles';
-import type { MessageRecord } from './tables';
+import type { MessageHeader, MessageRecord } from './tables';
 
 const SUPPORT_REPLY_TEXT: LocalizedText = {
   en: 'We have answered your question. Open Support to read our reply.',
@@ -135,18 +136,30 @@ function renderBody(content: MessageContent, language: Language): string {
     .join('\n\n');
 }
 
+export function presentMessageSummary(
+  { id, kind, createdAt, readAt }: MessageHeader,
+  language: Language,
+): MessageSummary {
+  return {
+    id,
+    kind,
+    title: MESSAGE_TITLES[kind][language],
+    createdAt: createdAt.toISOString(),
+    readAt: readAt?.toISOString() ?? null,
+  };
+}
+
 export function presentMessage(
-  record: Pick<MessageRecord, 'id' | 'subjectId' | 'content' | 'createdAt' | 'readAt'>,
+  {
+    subjectId,
+    content,
+    ...header
+  }: Pick<MessageRecord, 'id' | 'subjectId' | 'content' | 'createdAt' | 'readAt'>,
   language: Language,
 ): Message {
-  const { content } = record;
   return {
-    id: record.id,
-    kind: content.kind,
-    subjectId: record.subjectId,
-    title: MESSAGE_TITLES[content.kind][language],
+    subjectId,
     body: renderBody(content, language),
-    createdAt: record.createdAt.toISOString(),
-    readAt: record.readAt?.toISOString() ?? null,
+    ...presentMessageSummary({ kind: content.kind, ...header }, language),
   };
 }

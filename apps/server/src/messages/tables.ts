@@ -26,3 +26,5 @@ export const messages = pgTable(
   ],
 );
 export type MessageRecord = typeof messages.$inferSelect;
+export type MessageHeader = Pick<MessageRecord, 'id' | 'createdAt' | 'readAt'> &
+  Pick<MessageContent, 'kind'>;

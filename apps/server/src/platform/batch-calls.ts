@@ -1,19 +1,49 @@
 import DataLoader from 'dataloader';
 
-/** Small enough that, under load, several batches are in progress on different connections. */
+/** Small enough that, under load, the database works on one batch while Node works on another. */
 const MAX_BATCH_SIZE = 16;
 
+/** Bounds the wait behind a batch that is blocked, for example on a lock. */
+const MAX_WAIT_MS = 5;
+
 /**
- * Collects the calls of one event-loop iteration into one call of `runBatch`, which returns a result
- * or an Error for each input, in order. Nothing is cached, and no call waits for a timer.
+ * Collects simultaneous calls into one call of `runBatch`, which returns a result or an Error for
+ * each input, in order. Calls accumulate only while another batch is running. Nothing is cached.
  */
 export function batchCalls<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<(Result | Error)[]>,
 ): (input: Input) => Promise<Result> {
-  const loader = new DataLoader(runBatch, {
+  let runningCount = 0;
+  let waiting: { dispatch: () => void; timer: NodeJS.Timeout } | null = null;
+
+  function dispatchWaitingBatch(): void {
+    if (!waiting) return;
+    clearTimeout(waiting.timer);
+    setImmediate(waiting.dispatch);
+    waiting = null;
+  }
+
+  // DataLoader starts a new batch only once the previous one is full or dispatched.
+  function scheduleBatch(dispatch: () => void): void {
+    dispatchWaitingBatch();
+    if (runningCount === 0) setImmediate(dispatch);
+    else waiting = { dispatch, timer: setTimeout(dispatchWaitingBatch, MAX_WAIT_MS) };
+  }
+
+  async function runCountedBatch(inputs: readonly Input[]): Promise<(Result | Error)[]> {
+    runningCount += 1;
+    try {
+      return await runBatch(inputs);
+    } finally {
+      runningCount -= 1;
+      dispatchWaitingBatch();
+    }
+  }
+
+  const loader = new DataLoader(runCountedBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    batchScheduleFn: scheduleBatch,
   });
   return (input) => loader.load(input);
 }

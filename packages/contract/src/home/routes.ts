@@ -3,7 +3,7 @@ import { applicationSchema } from '../applications/schemas';
 import type { RouteTable } from '../common/route';
 import { dateSchema, decimalSchema, timestampSchema } from '../common/schemas';
 import { loanSchema } from '../loans/schemas';
-import { messageSchema } from '../messages/routes';
+import { messageSummarySchema } from '../messages/routes';
 import { noticeSchema } from '../notices/routes';
 
 export const payToSchema = z.object({
@@ -28,7 +28,7 @@ export const homeSchema = z.object({
   payTo: payToSchema,
   notice: noticeSchema.nullable().describe('The open "I have paid" notice on the loan'),
   unreadCount: z.int(),
-  recentMessages: z.array(messageSchema),
+  recentMessages: z.array(messageSummarySchema),
 });
 export type Home = z.infer<typeof homeSchema>;
 

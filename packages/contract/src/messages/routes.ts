@@ -42,6 +42,9 @@ export const messageSchema = z
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
 
+export const messageSummarySchema = messageSchema.omit({ subjectId: true, body: true });
+export type MessageSummary = z.infer<typeof messageSummarySchema>;
+
 const unreadCountReply = z.object({ unreadCount: z.int() });
 
 export const messageRoutes = {

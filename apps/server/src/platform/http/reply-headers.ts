@@ -1,25 +1,19 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import type { Clock } from '../services';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
 
-// Built once: @fastify/helmet would build this middleware again for each request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-  },
-  xFrameOptions: { action: 'deny' },
-  // These apply only to HTML documents or to retired browsers and plug-ins.
-  crossOriginOpenerPolicy: false,
-  originAgentCluster: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
-});
+// Only those that apply to an API: each header adds bytes to every reply.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
 
 /** Register these before any hook that can refuse, so that a browser may read the refusal. */
 export async function registerReplyHeaders(
@@ -28,10 +22,10 @@ export async function registerReplyHeaders(
   allowedOrigins: (string | RegExp)[],
 ): Promise<void> {
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(SECURITY_HEADERS);
     reply.header('x-request-id', request.id);
     reply.header('x-server-time', clock.getNow().toISOString());
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+    done();
   });
   await app.register(cors, {
     origin: allowedOrigins,
