@@ -1,3 +1,4 @@
+import type { StaffApplication } from '@ponleu/contract';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,16 @@ export function QueueScreen(): ReactNode {
     },
     [isSplit, resetFlow],
   );
+  const renderRow = useCallback(
+    (application: StaffApplication) => (
+      <QueueRow
+        application={application}
+        isSelected={isSplit && application.id === selectedId}
+        onOpen={openApplication}
+      />
+    ),
+    [isSplit, openApplication, selectedId],
+  );
   // Flagged rows come first, so either count is exact unless it covers every loaded row.
   const formatCount = (count: number): string =>
     `${count}${queue.hasNextPage && count === queue.data?.length ? '+' : ''}`;
@@ -48,13 +59,7 @@ export function QueueScreen(): ReactNode {
           header={{ title: t('review.queueTitle'), subtitle: t('review.queueSubtitle'), figures }}
           query={queue}
           getKey={({ id }) => id}
-          renderItem={(application) => (
-            <QueueRow
-              application={application}
-              isSelected={isSplit && application.id === selectedId}
-              onOpen={openApplication}
-            />
-          )}
+          renderItem={renderRow}
           empty={{
             icon: 'task-alt',
             title: t('review.emptyTitle'),

@@ -6,6 +6,7 @@ import { registerSignOutCommand } from '../admin/sign-out-command';
 import { registerStaffCommand } from '../admin/staff-command';
 import { registerVerifyCommand } from '../admin/verify-command';
 import { exitWithError } from './exit-with-error';
+import { limitHeapGrowth } from './limit-heap-growth';
 
 const program = new Command('admin')
   .description('Operate a Ponleu installation')
@@ -17,4 +18,5 @@ registerVerifyCommand(program);
 registerRotatePhotoKeyCommand(program);
 registerImportStatementCommand(program);
 
+limitHeapGrowth();
 await program.parseAsync().catch(exitWithError);

@@ -22,6 +22,7 @@ import {
 } from '../platform/settings/create-services';
 import { readSettings } from '../platform/settings/read-settings';
 import { settingsSchema, type Settings } from '../platform/settings/schema';
+import { limitHeapGrowth } from './limit-heap-growth';
 import { checkPhotoStore } from './check-photo-store';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -55,6 +56,7 @@ async function startApi(
 
 /** Checks the settings, migrates, and runs until a signal or an uncaught error. */
 export async function runProcess(processType: ProcessType): Promise<void> {
+  limitHeapGrowth();
   const settings = readSettings(settingsSchema);
   const logger = createLogger(
     settings.LOG_LEVEL,
