@@ -34,12 +34,10 @@ export function registerDevRoutes(app: FastifyInstance, { services, saveClock }:
     async (request, reply) => {
       const now = resolveInstant(request.body.now);
       if (now < clock.getNow()) {
-        return reply
-          .code(422)
-          .send({
-            code: 'clock_backwards',
-            message: `The clock only moves forward, and is at ${clock.getNow().toISOString()}.`,
-          });
+        return reply.code(422).send({
+          code: 'clock_backwards',
+          message: `The clock only moves forward, and is at ${clock.getNow().toISOString()}.`,
+        });
       }
       clock.setNow(now);
       await saveClock();
