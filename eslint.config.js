@@ -48,7 +48,7 @@ export default defineConfig(
   {
     files: APP_FILES,
     extends: [expo],
-    settings: { 'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } } },
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.app.json' } } },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -66,7 +66,7 @@ export default defineConfig(
     ignores: [...TEST_FILES, '*.config.ts'],
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.json', 'apps/mobile/tsconfig.json'],
+        project: ['tsconfig.json', 'tsconfig.app.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },
