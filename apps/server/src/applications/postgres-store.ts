@@ -17,14 +17,13 @@ export function createApplicationStore(connection: Connection): ApplicationStore
     .where(eq(applications.userId, sql.placeholder('userId')))
     .orderBy(desc(applications.submittedAt), desc(applications.id))
     .prepare('select_borrower_applications');
+  const selectById = connection
+    .select()
+    .from(applications)
+    .where(eq(applications.id, sql.placeholder('id')))
+    .prepare('select_application');
   return {
-    async findApplication(id) {
-      const [application] = await connection
-        .select()
-        .from(applications)
-        .where(eq(applications.id, id));
-      return application;
-    },
+    findApplication: async (id) => (await selectById.execute({ id }))[0],
     async lockApplication(id) {
       const [application] = await connection
         .select()
