@@ -37,7 +37,8 @@ test.each([
 });
 
 test('a reader that stalls stops the loading of batches', async () => {
-  const loadRows = vi.fn(async () => Array<string>(BATCH_SIZE).fill('x'.repeat(200)));
+  // A batch must exceed the streams' high-water mark, which is 64 KiB from Node 22.
+  const loadRows = vi.fn(async () => Array<string>(BATCH_SIZE).fill('x'.repeat(1000)));
   const stalledReader = new Writable({ write: () => undefined });
   const stream = createCsvStream({ Text: (row) => row }, readBatches(String, loadRows));
 
