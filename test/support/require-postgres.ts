@@ -5,10 +5,11 @@ import {
   getDatabaseUrl,
   runQuery,
 } from '../../dev/postgres-server';
+import { exitWithError } from '../../dev/setup-error';
 
 /** Stops the run if PostgreSQL is unusable. Returns the teardown, which drops the run's databases. */
 export default async function setUpPostgres() {
-  await checkPostgresServer();
+  await checkPostgresServer().catch(exitWithError);
   const prefix =
     (process.env.TEST_DATABASE_PREFIX ??= `ponleu_test_${randomBytes(4).toString('hex')}`);
   return async () => {
