@@ -63,15 +63,15 @@ export function WelcomeScreen(): ReactNode {
             <Banner tone="success" message={t('auth.welcome.accountDeleted')} />
           )}
           <ProductSummary />
-          <Card title={t('auth.welcome.example', EXAMPLE)}>
-            <CostBreakdown terms={createTerms(EXAMPLE.amountUsd, EXAMPLE.termMonths)} />
-          </Card>
           <Button
             variant="secondary"
             icon="calculate"
             label={t('auth.welcome.estimate')}
             onPress={() => router.navigate('/estimate')}
           />
+          <Card title={t('auth.welcome.example', EXAMPLE)}>
+            <CostBreakdown terms={createTerms(EXAMPLE.amountUsd, EXAMPLE.termMonths)} />
+          </Card>
           <Text variant="small" color="muted">
             {t('auth.welcome.noGuarantee')}
           </Text>
