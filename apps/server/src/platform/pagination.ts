@@ -14,7 +14,7 @@ export interface PageRequest {
   limit: number;
 }
 
-function encodeCursor({ at, id }: PageKey): string {
+export function encodeCursor({ at, id }: PageKey): string {
   return Buffer.from(`${at.getTime()}:${id}`).toString('base64url');
 }
 
