@@ -59,6 +59,15 @@ test('a name mismatch shows from its first wrong letter', async () => {
   expect(screen.getByText(/does not match/)).toBeOnTheScreen();
 });
 
+test('a stored income in riel opens the income step, which names the cause', async () => {
+  await clearDraft(SAMPLE_BORROWER.id);
+  renderInApp(<KycWizard profile={{ ...PROFILE, monthlyIncomeUsd: '800000.00' }} states={[]} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText(/This looks like riel/)).toBeOnTheScreen();
+});
+
 test('sent photos are erased once Home shows an open application', async () => {
   function HomeLoader() {
     useApiQuery('getHome', {});

@@ -4,6 +4,7 @@ import {
   amountField,
   bankTxnIdField,
   dateField,
+  monthlyIncomeField,
   nameField,
   nineDigitsField,
   phoneField,
@@ -48,6 +49,15 @@ test.each([
 
 test.each(['35.505', 0.1 + 0.2, '-5', '1e3', '', '1,2,3'])('the amount %j is refused', (value) => {
   expect(getProblem(amountField, value)).toBe('invalid_amount');
+});
+
+test.each([800000, '800,000', '៨០០ ០០០', '1200000', '20000', '800000៛', '15000 Riel'])(
+  'the monthly income %j is refused as riel',
+  (value) => expect(getProblem(monthlyIncomeField, value)).toBe('income_in_riel'),
+);
+
+test('a monthly income below 20,000 is in dollars', () => {
+  expect(monthlyIncomeField.parse('$19,999.99')).toBe('19999.99');
 });
 
 test('an account number keeps its leading zeros', () => {

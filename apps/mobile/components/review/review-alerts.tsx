@@ -1,4 +1,4 @@
-import type { LinkedAccount, Review } from '@ponleu/contract';
+import { monthlyIncomeField, type LinkedAccount, type Review } from '@ponleu/contract';
 import { isUndecided } from '@ponleu/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ function listMatchKinds({ hasSameIdNumber, hasSameAbaAccount }: LinkedAccount): 
   return hasSameAbaAccount ? ['id_number', 'aba_account'] : ['id_number'];
 }
 
-function StandingRow({ review: { application, earlierLoans } }: { review: Review }): ReactNode {
+function StatusRow({ review: { application, earlierLoans } }: { review: Review }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const lateCount = earlierLoans.filter(({ wasEverLate }) => wasEverLate).length;
@@ -46,7 +46,7 @@ export function ReviewAlerts({ review }: { review: Review }): ReactNode {
   const isOwn = useSession((state) => state.user?.id === application.reviewerId);
   return (
     <>
-      <StandingRow review={review} />
+      <StatusRow review={review} />
       {!isUndecided(application.status) && <DecisionBanner application={application} />}
       {isUndecided(application.status) && !isOwn && (
         <Banner
@@ -57,6 +57,9 @@ export function ReviewAlerts({ review }: { review: Review }): ReactNode {
         />
       )}
       {borrower.isDeleted && <Banner tone="neutral" message={t('search.deletedMessage')} />}
+      {!monthlyIncomeField.safeParse(review.details.monthlyIncomeUsd).success && (
+        <Banner tone="warning" icon="warning-amber" message={t('review.incomeInRiel')} />
+      )}
       {previous && previous.changes.length > 0 && (
         <Banner
           icon="difference"

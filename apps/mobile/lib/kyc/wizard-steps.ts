@@ -1,4 +1,4 @@
-import { profileBody, type Profile } from '@ponleu/contract';
+import { profileBody, profileSchema, type Profile } from '@ponleu/contract';
 import type { z } from 'zod';
 
 export const WIZARD_STEPS = ['identity', 'income', 'bank', 'photos', 'review'] as const;
@@ -29,11 +29,14 @@ const EMPTY_VALUES: ProfileValues = {
   phoneOwnDeclared: false,
 };
 
+/** A stored income may be one that the field refuses. The income step then asks for it again. */
+const storedFields = profileBody.extend({ monthlyIncomeUsd: profileSchema.shape.monthlyIncomeUsd });
+
 export function mergeProfileValues(
   profile: Profile | null,
   edits: Partial<ProfileValues>,
 ): ProfileValues {
-  return { ...(profile ? profileBody.parse(profile) : EMPTY_VALUES), ...edits };
+  return { ...(profile ? storedFields.parse(profile) : EMPTY_VALUES), ...edits };
 }
 
 /** The bank step saves the profile, so unsaved edits keep the wizard from passing it. */

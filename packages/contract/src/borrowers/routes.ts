@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import {
-  amountField,
   createTextField,
   dateField,
+  monthlyIncomeField,
   nameField,
   nineDigitsField,
 } from '../common/fields';
@@ -21,7 +21,7 @@ export const profileBody = z.object({
   idNumber: nineDigitsField,
   idExpiry: dateField,
   employer: createTextField(120),
-  monthlyIncomeUsd: amountField,
+  monthlyIncomeUsd: monthlyIncomeField,
   abaAccountNo: nineDigitsField,
   abaHolderName: nameField,
   phoneOwnDeclared: z.boolean('required'),

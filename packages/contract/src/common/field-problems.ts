@@ -24,6 +24,10 @@ export const FIELD_PROBLEMS = {
     en: 'Enter an amount below $1,000,000.',
     km: 'សូមបញ្ចូលចំនួនទឹកប្រាក់តិចជាង $1,000,000។',
   },
+  income_in_riel: {
+    en: 'This looks like riel. Enter US dollars, below $20,000. For example, 800,000 riel is about $200.',
+    km: 'ចំនួននេះទំនងជាប្រាក់រៀល។ សូមបញ្ចូលជាដុល្លារ តិចជាង $20,000។ ឧទាហរណ៍ 800,000 រៀល ស្មើប្រហែល $200។',
+  },
   invalid_date: {
     en: 'Give a real date, with its year, month and day.',
     km: 'សូមផ្ដល់កាលបរិច្ឆេទត្រឹមត្រូវ ដែលមានថ្ងៃ ខែ និងឆ្នាំ។',

@@ -16,6 +16,9 @@ import type { FieldProblem } from './field-problems';
 
 const MAX_SHORT_INPUT_LENGTH = 100;
 const MAX_AMOUNT_CENTS = 99_999_999;
+/** About US$5 in riel. No monthly income in riel is lower, and no applicant's in dollars is as high. */
+const MIN_RIEL_INCOME = 20_000;
+const RIEL_PATTERN = /៛|រៀល|riel|khr/i;
 const MIN_DATE = '1900-01-01';
 const MAX_DATE = '2200-01-01';
 
@@ -79,6 +82,15 @@ export const positiveAmountField = amountField.refine(
   (amount) => amount !== '0.00',
   'amount_not_positive',
 );
+
+function isRielIncome(value: string | number): boolean {
+  const text = normalizeAmount(value);
+  return RIEL_PATTERN.test(text) || Number(text) >= MIN_RIEL_INCOME;
+}
+
+export const monthlyIncomeField = numericInput
+  .refine((value) => !isRielIncome(value), 'income_in_riel')
+  .pipe(amountField);
 
 /** Checks the format only. The allowed range is a lending rule. */
 export const wholeDollarsField = numericInput
