@@ -45,6 +45,23 @@ for (const language of ['en', 'km'] as const) {
     await page.getByRole('button', { name: t('common.goBack') }).click();
     await expect(page.getByText(t('corrections.refunds.emptyTitle'))).toBeVisible();
   });
+
+  test(`the preview of undoing a payout says that nothing is owed (${language})`, async ({
+    page,
+    server,
+  }) => {
+    const { loan } = await server.createActiveLoan();
+    server.advanceDays(35);
+    await openLoan(page, server, loan, language);
+
+    await page.getByRole('button', { name: t('corrections.kinds.undo.title') }).click();
+    await submitReason(page, 'The transfer failed', language);
+
+    const sheet = page.getByRole('dialog');
+    await expect(sheet).toContainText(t('loan.nothingOwedAfter', { amount: '$56.25' }));
+    await expect(sheet).not.toContainText(t('common.terms.payoff'));
+    await checkScreen(page, `undo-review-${language}`);
+  });
 }
 
 test('a refused waiver keeps what was typed', async ({ page, server }) => {

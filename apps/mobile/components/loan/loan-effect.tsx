@@ -19,16 +19,22 @@ const FIGURE_LABELS = [
 export function LoanEffect({ before, after }: { before: Loan; after: Loan }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
+  // Before disbursement, a loan's figures are a quote for day 0 and not a debt.
+  const isUndone = after.status === 'awaiting_disbursement';
+  const changedFigures = FIGURE_LABELS.filter(([figure]) => before[figure] !== after[figure]);
+
   return (
     <Column gap="sm">
-      {FIGURE_LABELS.filter(([figure]) => before[figure] !== after[figure]).map(
-        ([figure, labelKey]) => (
+      {isUndone ? (
+        <Text>{t('loan.nothingOwedAfter', { amount: formatAmount(before.balance) })}</Text>
+      ) : (
+        changedFigures.map(([figure, labelKey]) => (
           <DetailRow
             key={figure}
             label={t(labelKey)}
             value={`${formatAmount(before[figure])} → ${formatAmount(after[figure])}`}
           />
-        ),
+        ))
       )}
       <Row wrap justify="space-between">
         <Text color="muted">{t('loan.statusAfter')}</Text>
