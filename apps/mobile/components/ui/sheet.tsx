@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { IconButton } from './icon-button';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
@@ -48,8 +49,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardAvoider
         style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.md }]}
       >
         <View style={[styles.panel, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
@@ -61,7 +61,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           </ScrollView>
           {hasFixedBars && footerBar}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }
