@@ -1,7 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { createQueryClient } from '@/lib/query/query-client';
+import { createQueryClient, subscribeToDeviceState } from '@/lib/query/query-client';
+
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
 const ONE_HOUR_MS = 3_600_000;
 
@@ -34,3 +41,14 @@ test.each(['getHome', 'getProfile', 'listDocuments'])(
     expect(queryClient.getQueryData([routeName, {}])).toBe('reply');
   },
 );
+
+test.each([
+  [NetworkStateType.NONE, false],
+  [NetworkStateType.UNKNOWN, true],
+])('with isConnected=false and type=%s, isOnline is %s', async (type, expected) => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ type, isConnected: false });
+
+  await act(async () => subscribeToDeviceState());
+
+  expect(onlineManager.isOnline()).toBe(expected);
+});

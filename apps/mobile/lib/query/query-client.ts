@@ -1,5 +1,10 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
 import { ApiRefusal } from '@/lib/api/errors';
 
@@ -21,8 +26,9 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-function setOnlineStatus({ isConnected }: NetworkState): void {
-  onlineManager.setOnline(isConnected !== false);
+/** Ignores `isConnected`, which on Android is also false when the state cannot be read. */
+function setOnlineStatus({ type }: NetworkState): void {
+  onlineManager.setOnline(type !== NetworkStateType.NONE);
 }
 
 /** Makes queries pause while offline, and refetch on reconnection or a return to the app. */
