@@ -1,8 +1,13 @@
 import { clearApplicationDrafts } from '@/lib/application/clear-drafts';
 import { clearDataOnSessionChange } from '@/lib/personal-data';
 import { endSession, startSession, useSession } from '@/store/session';
+import { fakeFiles } from './support/fake-file-system';
 
 jest.mock('expo-secure-store');
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('./support/fake-file-system').fakeFileSystem,
+);
 jest.mock('@/lib/application/clear-drafts', () => ({ clearApplicationDrafts: jest.fn() }));
 jest.mock('@/lib/platform/pdf-printer', () => ({ pdfPrinter: { clearCache: jest.fn() } }));
 
@@ -50,4 +55,13 @@ test("an expired session's drafts are erased when another borrower signs in", as
   await signInBorrower('second');
 
   expect(jest.mocked(clearApplicationDrafts).mock.calls).toEqual([['first']]);
+});
+
+test("an officer's last export is erased when the session ends", async () => {
+  useSession.setState({ user: { id: 'officer', role: 'officer', phone: '+85512300002' } });
+  fakeFiles.set('file:///cache/exports/loans.csv', 'SAMPLE DARA');
+
+  await endSession('signed_out');
+
+  expect(fakeFiles.size).toBe(0);
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearApplicationDrafts } from '@/lib/application/clear-drafts';
 import { pdfPrinter } from '@/lib/platform/pdf-printer';
+import { clearExportCache } from '@/lib/platform/save-csv';
 import { clearHomeCache } from '@/lib/query/home-cache';
 import { useSession } from '@/store/session';
 import { clearSupportDraft } from '@/store/support-draft';
@@ -22,12 +23,13 @@ async function setDataOwner(userId: string): Promise<void> {
 }
 
 /**
- * Erases a borrower's stored data at sign-out or deletion. An expired session keeps their drafts
+ * Erases a user's stored data at sign-out or deletion. An expired session keeps a borrower's drafts
  * until another borrower signs in. Returns a function that unsubscribes.
  */
 export function clearDataOnSessionChange(): () => void {
   return useSession.subscribe(({ user, endReason }, { user: previousUser }) => {
     if (user?.id === previousUser?.id) return;
+    if (previousUser?.role === 'officer') clearExportCache();
     if (user?.role === 'borrower') {
       void setDataOwner(user.id);
     } else if (previousUser?.role === 'borrower') {

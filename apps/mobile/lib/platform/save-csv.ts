@@ -13,11 +13,21 @@ function downloadInBrowser(content: Blob, fileName: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), REVOKE_DELAY_MS);
 }
 
-async function shareFromPhone(content: Blob, fileName: string): Promise<void> {
-  // The receiving app may read the file after shareAsync resolves, so the next export deletes it.
-  const directory = new Directory(Paths.cache, 'exports');
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+/** Deletes a phone's copy of the last export. In a browser the app keeps none. */
+export function clearExportCache(): void {
+  if (Platform.OS === 'web') return;
+  const directory = getExportDirectory();
   if (directory.exists) directory.delete();
-  const file = new File(directory, fileName);
+}
+
+async function shareFromPhone(content: Blob, fileName: string): Promise<void> {
+  // The receiving app may read the file after shareAsync resolves, so it is deleted only now.
+  clearExportCache();
+  const file = new File(getExportDirectory(), fileName);
   file.create({ intermediates: true });
   // React Native's Blob has no arrayBuffer(), and decoding it as text can drop the byte-order mark.
   file.write(new Uint8Array(await new Response(content).arrayBuffer()));
