@@ -17,6 +17,7 @@ beforeEach(() => {
     '(staff)/_layout': StaffLayout,
     '(staff)/staff/more': EmptyScreen,
     '(staff)/staff/queue': EmptyScreen,
+    '(staff)/staff/tickets': EmptyScreen,
     '(staff)/staff/loans/[id]': EmptyScreen,
     '(staff)/staff/borrowers/[id]': EmptyScreen,
   });
@@ -32,6 +33,16 @@ test('a tab opens its screen with haptic feedback', () => {
 
   expect(screen).toHavePathname('/staff/more');
   expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [['/staff/tickets'], 'More'],
+  [['/staff/tickets', '/staff/borrowers/owner'], 'More'],
+  [['/staff/borrowers/owner'], 'Queue'],
+])('after opening %j from the queue, the selected tab is %s', (paths, name) => {
+  for (const path of paths) act(() => router.navigate(path));
+
+  expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
 test('going back retraces each detail screen with its own id', () => {

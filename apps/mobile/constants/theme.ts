@@ -36,7 +36,7 @@ export const sizes = {
   touchTarget: 48,
   wideBreakpoint: 768,
   readableWidth: 720,
-  deskWidth: 1280,
+  desktopWidth: 1280,
 } as const;
 
 export const shadows = {

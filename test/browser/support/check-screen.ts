@@ -12,8 +12,8 @@ async function findSeriousViolations(page: Page) {
     .map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html.slice(0, 300)) }));
 }
 
-/** Doubles every font size and line height except an icon's, as a phone does at 200% text size. */
-function doubleTextSize(page: Page) {
+/** Doubles every font size and line height except an icon's, as a browser does at 200% text size. */
+export function doubleTextSize(page: Page) {
   return page.evaluateHandle(() => {
     const elements = [
       ...document.querySelectorAll('[dir="auto"]:not([aria-hidden]), input, textarea, select'),

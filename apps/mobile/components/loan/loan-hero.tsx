@@ -25,8 +25,12 @@ export function LoanHero({ loan, children }: { loan: Loan; children?: ReactNode 
     );
   }
   return (
-    <HeroCard label={t('common.terms.balance')} amount={formatAmount(loan.balance)} badge={badge}>
-      <LateFeesNote loan={loan} />
+    <HeroCard
+      label={t('common.terms.balance')}
+      amount={formatAmount(loan.balance)}
+      badge={badge}
+      note={<LateFeesNote loan={loan} />}
+    >
       {loan.nextDueDate === null ? (
         <DetailRow isOnDark label={t('loan.paidTotal')} value={formatAmount(loan.paidTotal)} />
       ) : (

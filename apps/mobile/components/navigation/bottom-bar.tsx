@@ -1,19 +1,34 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import type { NavigationBarProps } from './destinations';
-import { NavigationList } from './navigation-list';
+import { NavigationItems } from './navigation-items';
 
-/** Each tab is as wide as its label. With large text the tabs wrap, so no label is truncated. */
-export function BottomBar(props: NavigationBarProps): ReactNode {
+/** No label is truncated. With large text the tabs wrap in two groups, so that the rows are even. */
+export function BottomBar({ destinations, selectedRouteName }: NavigationBarProps): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const splitIndex = Math.ceil(destinations.length / 2);
+  const groups = [destinations.slice(0, splitIndex), destinations.slice(splitIndex)];
+
   return (
-    <NavigationList
-      {...props}
-      variant="tab"
+    <View
+      role="tablist"
+      aria-label={t('navigation.menu')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
-    />
+    >
+      {groups.map((group, index) => (
+        <View key={index} style={[styles.group, { flexGrow: group.length }]}>
+          <NavigationItems
+            variant="tab"
+            destinations={group}
+            selectedRouteName={selectedRouteName}
+          />
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -25,5 +40,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
+  },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    maxWidth: '100%',
   },
 });

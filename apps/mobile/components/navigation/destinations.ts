@@ -8,6 +8,8 @@ export interface Destination {
   labelKey: keyof typeof en.navigation.destinations;
   icon: IconName;
   badgeCount?: number;
+  /** The screens that this one lists. Its tab is selected on each of them. */
+  children?: Destination[];
 }
 
 export interface NavigationBarProps {
@@ -45,8 +47,6 @@ const OFFICER_DAILY_DESTINATIONS = [
   OVERDUE,
 ];
 
-const MORE_TAB = createStaffDestination('more', 'more-horiz');
-
 /** On a phone, these are listed on the More tab. */
 export const OFFICER_MORE_DESTINATIONS = [
   createStaffDestination('search', 'person-search'),
@@ -59,6 +59,11 @@ export const OFFICER_MORE_DESTINATIONS = [
   createStaffDestination('holidays', 'event'),
   SETTINGS,
 ];
+
+const MORE_TAB = {
+  ...createStaffDestination('more', 'more-horiz'),
+  children: OFFICER_MORE_DESTINATIONS,
+};
 
 export const OFFICER_TABS = [...OFFICER_DAILY_DESTINATIONS, MORE_TAB];
 export const OFFICER_SIDEBAR = [...OFFICER_DAILY_DESTINATIONS, ...OFFICER_MORE_DESTINATIONS];

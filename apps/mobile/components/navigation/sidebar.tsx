@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand/brand-mark';
 import { colors, spacing } from '@/constants/theme';
 import type { NavigationBarProps } from './destinations';
-import { NavigationList } from './navigation-list';
+import { NavigationItems } from './navigation-items';
 
 const SIDEBAR_WIDTH = 224;
 
 export function Sidebar(props: NavigationBarProps): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   return (
@@ -19,7 +21,9 @@ export function Sidebar(props: NavigationBarProps): ReactNode {
         <BrandMark />
       </View>
       <ScrollView>
-        <NavigationList {...props} variant="sidebar" style={styles.items} />
+        <View role="tablist" aria-label={t('navigation.menu')} style={styles.items}>
+          <NavigationItems {...props} variant="sidebar" />
+        </View>
       </ScrollView>
     </View>
   );

@@ -11,6 +11,10 @@ interface TabNavigatorProps {
   backBehavior: 'history' | 'fullHistory';
 }
 
+function hasRoute({ routeName, children = [] }: Destination, name: string | undefined): boolean {
+  return routeName === name || children.some((child) => child.routeName === name);
+}
+
 /** A screen with no tab of its own keeps the tab that it was opened from selected. */
 function findSelectedRouteName(
   { history, routes }: BottomTabBarProps['state'],
@@ -18,7 +22,8 @@ function findSelectedRouteName(
 ): string | undefined {
   return history
     .map(({ key }) => routes.find((route) => route.key === key)?.name)
-    .findLast((name) => destinations.some(({ routeName }) => routeName === name));
+    .map((name) => destinations.find((destination) => hasRoute(destination, name)))
+    .findLast(Boolean)?.routeName;
 }
 
 /** Bottom tabs on a phone, and a sidebar on a wide screen. */

@@ -39,8 +39,8 @@ export function RepayForm({ loan, nextDueDate, payTo, notice }: RepayFormProps):
       <HeroCard
         label={t(isPayoff ? 'common.terms.payoff' : 'repay.amountToPay')}
         amount={formatAmount(amount)}
+        note={<LateFeesNote loan={loan} />}
       >
-        <LateFeesNote loan={loan} />
         {!isPayoff && (
           <DetailRow
             isOnDark

@@ -15,7 +15,7 @@ export interface HeaderProps {
   onBack?: () => void;
   /** IconButtons with isOnDark. */
   actions?: ReactNode;
-  /** Widens the screen's column, for a desk layout. */
+  /** Widens the screen's column from `readableWidth` to `desktopWidth`. */
   isFullWidth?: boolean;
   figures?: { label: string; value: string }[];
 }
@@ -33,11 +33,11 @@ export function Header({
     <View style={styles.header}>
       <LinearGradient colors={colors.headerLine} start={[0, 0]} end={[1, 0]} style={styles.line} />
       <PageColumn isFullWidth={isFullWidth} style={styles.content}>
-        <Row gap="md">
+        <Row wrap gap="md" style={!onBack && styles.actionsFirst}>
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.goBack')} onPress={onBack} isOnDark />
           )}
-          <Column fill gap="none">
+          <Column gap="none" style={styles.titles}>
             <Text variant="title" color="onDark" role="heading">
               {title}
             </Text>
@@ -75,6 +75,9 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.hero,
   },
   line: { height: 3 },
+  // A browser does not cap the title's size. There, a word too wide to fit beside a button wraps below it.
+  titles: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', maxWidth: '100%' },
+  actionsFirst: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
   content: {
     paddingTop: spacing.md,
     paddingBottom: spacing.gutter,

@@ -9,11 +9,13 @@ interface HeroCardProps {
   amount: string;
   /** A StatusPill beside the label. */
   badge?: ReactNode;
+  /** A line about the amount, shown directly below it. */
+  note?: ReactNode;
   /** Shown below a divider, in onDark colours. */
   children?: ReactNode;
 }
 
-export function HeroCard({ label, amount, badge, children }: HeroCardProps): ReactNode {
+export function HeroCard({ label, amount, badge, note, children }: HeroCardProps): ReactNode {
   return (
     <View style={styles.card}>
       <View style={styles.hairline} />
@@ -23,9 +25,10 @@ export function HeroCard({ label, amount, badge, children }: HeroCardProps): Rea
         </Text>
         {badge}
       </Row>
-      <Text variant="hero" color="onDark">
+      <Text variant="hero" color="onDark" style={styles.amount}>
         {amount}
       </Text>
+      {note}
       {children && (
         <Column gap="sm" style={styles.details}>
           {children}
@@ -49,6 +52,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.gold,
   },
+  // With large text, the amount extends into the padding instead of breaking between digits.
+  amount: { marginRight: -spacing.gutter },
   details: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,

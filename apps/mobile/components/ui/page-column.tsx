@@ -19,5 +19,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
-  fullWidth: { maxWidth: sizes.deskWidth },
+  fullWidth: { maxWidth: sizes.desktopWidth },
 });

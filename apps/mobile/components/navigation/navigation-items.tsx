@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -10,6 +10,7 @@ import { colors, radii, spacing, tones } from '@/constants/theme';
 import type { Destination, NavigationBarProps } from './destinations';
 
 const MAX_BADGE_COUNT = 9;
+const TAB_HIT_SLOP = { left: spacing.sm, right: spacing.sm };
 
 interface NavigationItemProps {
   destination: Destination;
@@ -30,6 +31,7 @@ function NavigationItem({ destination, isSelected, variant }: NavigationItemProp
       role="tab"
       aria-selected={isSelected}
       onPress={openDestination}
+      hitSlop={isTab ? TAB_HIT_SLOP : undefined}
       style={[styles[variant], isSelected && !isTab && styles.selected]}
     >
       <View style={isTab && [styles.tabIcon, isSelected && styles.selected]}>
@@ -53,32 +55,24 @@ function NavigationItem({ destination, isSelected, variant }: NavigationItemProp
   );
 }
 
-export function NavigationList({
+export function NavigationItems({
   destinations,
   selectedRouteName,
   variant,
-  style,
-}: NavigationBarProps &
-  Pick<NavigationItemProps, 'variant'> &
-  Pick<ViewProps, 'style'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View role="tablist" aria-label={t('navigation.menu')} style={style}>
-      {destinations.map((destination) => (
-        <NavigationItem
-          key={destination.routeName}
-          variant={variant}
-          destination={destination}
-          isSelected={destination.routeName === selectedRouteName}
-        />
-      ))}
-    </View>
-  );
+}: NavigationBarProps & Pick<NavigationItemProps, 'variant'>): ReactNode {
+  return destinations.map((destination) => (
+    <NavigationItem
+      key={destination.routeName}
+      variant={variant}
+      destination={destination}
+      isSelected={destination.routeName === selectedRouteName}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({
+  // No flexGrow: on a phone, it would stretch the tab's group to a whole row.
   tab: {
-    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
