@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { LANGUAGES } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
@@ -98,22 +99,30 @@ for (const language of LANGUAGES) {
   });
 }
 
+async function signAndLoseReply(page: Page, fullName: string) {
+  await page.route('**/accept', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('textbox').fill(fullName);
+  await page.getByRole('button', { name: 'Sign and borrow $50.00' }).click();
+}
+
+test('a signature whose reply is lost is confirmed without a retry', async ({ page, server }) => {
+  const { borrower, application } = await server.createOffer();
+  await openApp(page, borrower, { path: `/offer/${application.id}` });
+  await page.getByRole('button', { name: 'Sign', exact: true }).click();
+
+  await signAndLoseReply(page, application.fullName);
+
+  await expect(page.getByText('You have signed')).toBeVisible();
+});
+
 test('a retry after a lost reply to Sign creates one loan', async ({ page, server }) => {
   const { borrower, application } = await server.createOffer();
   await openApp(page, borrower, { path: `/offer/${application.id}` });
-  await page.route(
-    '**/accept',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-
   await page.getByRole('button', { name: 'Sign', exact: true }).click();
-  await page.getByRole('textbox').fill(application.fullName);
-  await page.getByRole('button', { name: 'Sign and borrow $50.00' }).click();
+  await page.route(`**/applications/${application.id}`, (route) => route.abort());
+  await signAndLoseReply(page, application.fullName);
   await expect(page.getByRole('alert')).toContainText('We could not reach Ponleu');
+
   await page.getByRole('button', { name: 'Sign and borrow $50.00' }).click();
 
   await expect(page.getByText('You have signed')).toBeVisible();

@@ -2,8 +2,7 @@ import type { Application, Loan } from '@ponleu/contract';
 import { isApplicationOpen } from '@ponleu/rules';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCachingCommand } from '@/hooks/use-caching-command';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 
 const OPEN_APPLICATION_POLL_INTERVAL_MS = 30_000;
 
@@ -34,13 +33,13 @@ function cacheSignature(queryClient: QueryClient, loan: Loan): void {
 }
 
 export function useSubmitApplication(): Command<'submitApplication'> {
-  return useCachingCommand('submitApplication', cacheApplication);
+  return useCommand('submitApplication', cacheApplication);
 }
 
 export function useAcceptOffer(): Command<'acceptOffer'> {
-  return useCachingCommand('acceptOffer', cacheSignature);
+  return useCommand('acceptOffer', cacheSignature);
 }
 
 export function useDeclineOffer(): Command<'declineApplication'> {
-  return useCachingCommand('declineApplication', cacheApplication);
+  return useCommand('declineApplication', cacheApplication);
 }

@@ -1,7 +1,6 @@
 import type { Contact, OverdueLoan } from '@ponleu/contract';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
-import { useStaffCommand } from '@/hooks/use-staff-command';
 
 const CONTACT_PAGE_SIZE = 20;
 
@@ -17,9 +16,9 @@ export function useContacts(loanId: string): PagedQuery<Contact> {
 }
 
 export function useLogContact(): Command<'logContact'> {
-  return useStaffCommand('logContact');
+  return useCommand('logContact');
 }
 
 export function useRecordCallOutcome(): Command<'recordCallOutcome'> {
-  return useStaffCommand('recordCallOutcome');
+  return useCommand('recordCallOutcome');
 }

@@ -1,5 +1,5 @@
 import type { RouteName, RouteReply, RouteRequest } from '@ponleu/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useServices } from '@/lib/services';
@@ -15,8 +15,12 @@ export interface Command<Name extends RouteName> {
 /**
  * Calls a route that changes something, then refetches what is on screen. The same request keeps
  * its Idempotency-Key until it succeeds, so a retry after a lost reply never acts twice.
+ * `cacheReply` stores the outcome, so that the next screen does not wait for that refetch.
  */
-export function useCommand<Name extends RouteName>(name: Name): Command<Name> {
+export function useCommand<Name extends RouteName>(
+  name: Name,
+  cacheReply?: (queryClient: QueryClient, reply: RouteReply<Name>) => void,
+): Command<Name> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const keysByRequest = useRef(new Map<string, string>());
@@ -33,9 +37,11 @@ export function useCommand<Name extends RouteName>(name: Name): Command<Name> {
       keysByRequest.current.delete(serialized);
       return reply;
     },
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: (reply) => cacheReply?.(queryClient, reply),
     onSettled() {
       isInFlight.current = false;
+      // Also after a failure: the reply may have been lost, or a colleague may have acted first.
+      void queryClient.invalidateQueries();
     },
   });
 

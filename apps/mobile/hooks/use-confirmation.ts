@@ -1,14 +1,18 @@
 import { useEffect, useState } from 'react';
 
-const CONFIRMATION_DURATION_MS = 8_000;
+const DEFAULT_DURATION_MS = 8_000;
 
-/** A success message that clears itself, so that it gives its room back to the list. */
-export function useConfirmation(): [string | null, (message: string) => void] {
-  const [message, setMessage] = useState<string | null>(null);
+/** State for a text that confirms an action. It returns to null after `durationMs`. */
+export function useConfirmation(
+  durationMs = DEFAULT_DURATION_MS,
+): [string | null, (text: string | null) => void] {
+  const [text, setText] = useState<string | null>(null);
+
   useEffect(() => {
-    if (message === null) return;
-    const timer = setTimeout(() => setMessage(null), CONFIRMATION_DURATION_MS);
+    if (text === null) return;
+    const timer = setTimeout(() => setText(null), durationMs);
     return () => clearTimeout(timer);
-  }, [message]);
-  return [message, setMessage];
+  }, [text, durationMs]);
+
+  return [text, setText];
 }

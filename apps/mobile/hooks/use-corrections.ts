@@ -1,6 +1,5 @@
 import type { OwedRefund } from '@ponleu/contract';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCommand, type Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 
 export type CorrectionRouteName =
@@ -32,8 +31,4 @@ export function useCorrectionPreview(
     { params: { id }, body, query: { preview: 'true' } },
     { staleTime: 'static', gcTime: 0 },
   );
-}
-
-export function useCorrection(routeName: CorrectionRouteName): Command<CorrectionRouteName> {
-  return useCommand(routeName);
 }

@@ -2,8 +2,7 @@ import { MAX_PAGE_SIZE, type Profile } from '@ponleu/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import { useCachingCommand } from '@/hooks/use-caching-command';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 import { isRefusal } from '@/lib/api/errors';
 import { useServices } from '@/lib/services';
 
@@ -24,7 +23,7 @@ export function useProfile(): UseQueryResult<Profile | null> {
 }
 
 export function useSaveProfile(): Command<'saveProfile'> {
-  return useCachingCommand('saveProfile', (queryClient, profile) =>
+  return useCommand('saveProfile', (queryClient, profile) =>
     queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
   );
 }

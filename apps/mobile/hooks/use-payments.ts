@@ -1,8 +1,7 @@
 import type { ListedPayment, RouteRequest } from '@ponleu/contract';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
-import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export type PaymentBody = RouteRequest<'recordPayment'>['body'];
 
@@ -28,5 +27,5 @@ export function usePaymentPreview(body: PaymentBody): ApiQuery<'recordPayment'> 
 }
 
 export function useRecordPayment(): Command<'recordPayment'> {
-  return useStaffCommand('recordPayment');
+  return useCommand('recordPayment');
 }

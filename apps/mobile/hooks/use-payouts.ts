@@ -1,24 +1,23 @@
 import type { Payout } from '@ponleu/contract';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
-import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function usePayouts(): PagedQuery<Payout> {
   return usePagedQuery('listPayouts', {});
 }
 
 export function useClaimPayout(): Command<'claimPayout'> {
-  return useStaffCommand('claimPayout');
+  return useCommand('claimPayout');
 }
 
 export function useReleasePayout(): Command<'releasePayout'> {
-  return useStaffCommand('releasePayout');
+  return useCommand('releasePayout');
 }
 
 export function useRecordDisbursement(): Command<'recordDisbursement'> {
-  return useStaffCommand('recordDisbursement');
+  return useCommand('recordDisbursement');
 }
 
 export function useCancelLoan(): Command<'cancelLoan'> {
-  return useStaffCommand('cancelLoan');
+  return useCommand('cancelLoan');
 }

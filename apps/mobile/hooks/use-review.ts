@@ -1,8 +1,7 @@
 import type { StaffApplication } from '@ponleu/contract';
 import { useApiQuery, type ApiQuery } from '@/hooks/use-api-query';
-import type { Command } from '@/hooks/use-command';
+import { useCommand, type Command } from '@/hooks/use-command';
 import { LIST_POLL_INTERVAL_MS, usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
-import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function useQueue(): PagedQuery<StaffApplication> {
   return usePagedQuery('listQueue', {});
@@ -13,13 +12,13 @@ export function useReview(id: string): ApiQuery<'getReview'> {
 }
 
 export function useApproveApplication(): Command<'approveApplication'> {
-  return useStaffCommand('approveApplication');
+  return useCommand('approveApplication');
 }
 
 export function useDeclineApplication(): Command<'declineApplication'> {
-  return useStaffCommand('declineApplication');
+  return useCommand('declineApplication');
 }
 
 export function useRequestRetakes(): Command<'requestRetakes'> {
-  return useStaffCommand('requestRetakes');
+  return useCommand('requestRetakes');
 }

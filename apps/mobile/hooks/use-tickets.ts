@@ -2,7 +2,6 @@ import type { StaffTicket, Ticket, TicketStatus } from '@ponleu/contract';
 import { useCommand, type Command } from '@/hooks/use-command';
 import { BORROWER_POLL_INTERVAL_MS } from '@/hooks/use-messages';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
-import { useStaffCommand } from '@/hooks/use-staff-command';
 
 export function useOwnTickets(): PagedQuery<Ticket> {
   return usePagedQuery('listOwnTickets', {}, { refetchInterval: BORROWER_POLL_INTERVAL_MS });
@@ -17,9 +16,9 @@ export function useTickets(status: TicketStatus): PagedQuery<StaffTicket> {
 }
 
 export function useReplyToTicket(): Command<'replyToTicket'> {
-  return useStaffCommand('replyToTicket');
+  return useCommand('replyToTicket');
 }
 
 export function useCloseTicket(): Command<'closeTicket'> {
-  return useStaffCommand('closeTicket');
+  return useCommand('closeTicket');
 }

@@ -4,8 +4,8 @@ import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/ui/form-sheet';
 import { Banner } from '@/components/ui/banner';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLogContact, useRecordCallOutcome } from '@/hooks/use-collections';
 import { OverdueSummary } from './overdue-summary';
@@ -39,17 +39,16 @@ export function CallSheet({
 
   if (contactId === null) {
     return (
-      <FormSheet
+      <ConfirmSheet
         title={t('collections.callTitle')}
         confirmLabel={t('collections.confirmCall')}
         onConfirm={startCall}
         onClose={onClose}
         command={logContact}
-        isDirty={false}
       >
         <OverdueSummary loan={loan} />
         <Banner icon="record-voice-over" message={t('collections.callAdvice')} />
-      </FormSheet>
+      </ConfirmSheet>
     );
   }
 
@@ -57,7 +56,7 @@ export function CallSheet({
     recordOutcome.sendRequest({ params: { id: contactId }, body }, onClose),
   );
   return (
-    <FormSheet
+    <ConfirmSheet
       title={t('collections.callLoggedTitle')}
       confirmLabel={t('collections.saveOutcome')}
       onConfirm={() => void saveOutcome()}
@@ -74,6 +73,6 @@ export function CallSheet({
         hint={t('collections.outcomeHint')}
         multiline
       />
-    </FormSheet>
+    </ConfirmSheet>
   );
 }

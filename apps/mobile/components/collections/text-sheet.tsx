@@ -9,9 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/ui/form-sheet';
 import { Banner } from '@/components/ui/banner';
 import { RadioGroup } from '@/components/ui/choice';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLogContact } from '@/hooks/use-collections';
 import { useFormat } from '@/hooks/use-format';
@@ -40,7 +40,7 @@ export function TextSheet({
     command.sendRequest({ params: { id: loan.id }, body }, onClose),
   );
   return (
-    <FormSheet
+    <ConfirmSheet
       title={t('collections.textTitle')}
       confirmLabel={t('collections.confirmText')}
       onConfirm={() => void sendText()}
@@ -81,6 +81,6 @@ export function TextSheet({
         label={t('collections.noteLabel')}
         hint={t('collections.noteHint')}
       />
-    </FormSheet>
+    </ConfirmSheet>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '@/hooks/use-corrections';
 import { useFormat } from '@/hooks/use-format';
 import { useLoan } from '@/hooks/use-loans';
-import { ApiRefusal } from '@/lib/api/errors';
+import { isClientError } from '@/lib/api/errors';
 import type { Correction } from './correction';
 
 interface ReviewProps {
@@ -34,8 +34,7 @@ export function CorrectionReview({
   const loan = useLoan(loanId);
   const preview = useCorrectionPreview(correction.routeName, correction.targetId, body);
   const { amount = correction.amount, bankTxnId = correction.bankTxnId, reason } = body;
-  if (preview.error instanceof ApiRefusal && preview.error.status < 500)
-    return <ErrorBanner error={preview.error} />;
+  if (isClientError(preview.error)) return <ErrorBanner error={preview.error} />;
   if (!preview.data) return <QueryFallback query={preview} />;
   if (!loan.data) return <QueryFallback query={loan} />;
   return (

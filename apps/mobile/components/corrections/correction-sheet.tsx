@@ -9,7 +9,9 @@ import { DetailRow } from '@/components/ui/detail-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useCorrection, type CorrectionBody } from '@/hooks/use-corrections';
+import { AmountField, BankTxnIdField } from '@/components/ui/transfer-fields';
+import { useCommand } from '@/hooks/use-command';
+import type { CorrectionBody } from '@/hooks/use-corrections';
 import { useFormat } from '@/hooks/use-format';
 import type { Correction } from './correction';
 import { CorrectionReview, ReviewButtons } from './correction-review';
@@ -35,14 +37,18 @@ export function CorrectionSheet({
   const { formatAmount } = useFormat();
   const { kind, routeName, amount } = correction;
   // Held across both steps, so that going back after a lost reply keeps the Idempotency-Key.
-  const command = useCorrection(routeName);
+  const command = useCommand(routeName);
   const [body, setBody] = useState<CorrectionBody | null>(null);
   const schema: z.ZodType<CorrectionBody, FormValues> = routes[routeName].body;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { amount, bankTxnId: '', reason: '' },
   });
-  const title = t(`corrections.kinds.${kind}.title`);
+  const sheetProps = {
+    title: t(`corrections.kinds.${kind}.title`),
+    isDirty: formState.isDirty,
+    onClose,
+  };
 
   if (body) {
     const returnToForm = (): void => {
@@ -51,8 +57,7 @@ export function CorrectionSheet({
     };
     return (
       <Sheet
-        title={title}
-        onClose={onClose}
+        {...sheetProps}
         footer={
           <ReviewButtons
             correction={correction}
@@ -69,8 +74,7 @@ export function CorrectionSheet({
   }
   return (
     <Sheet
-      title={title}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <Button
           label={t('corrections.review')}
@@ -82,25 +86,16 @@ export function CorrectionSheet({
       <Text color="muted">{t(`corrections.kinds.${kind}.explanation`)}</Text>
       {kind === 'refund' && <RefundAccount applicationId={loan.applicationId} />}
       {kind === 'refund' || kind === 'waiver' ? (
-        <FormTextField
+        <AmountField
           control={control}
           name="amount"
           label={t('corrections.amountLabel')}
           hint={t('corrections.amountHint', { amount: formatAmount(amount) })}
-          inputMode="decimal"
         />
       ) : (
         <DetailRow isTotal label={t('common.terms.amount')} value={formatAmount(amount)} />
       )}
-      {kind === 'refund' && (
-        <FormTextField
-          control={control}
-          name="bankTxnId"
-          label={t('common.terms.bankTxnId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      )}
+      {kind === 'refund' && <BankTxnIdField control={control} name="bankTxnId" />}
       <FormTextField
         control={control}
         name="reason"

@@ -13,11 +13,12 @@ import { Banner } from '@/components/ui/banner';
 import { DetailRow } from '@/components/ui/detail-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useFormat } from '@/hooks/use-format';
 import { useLoan } from '@/hooks/use-loans';
 import { goBack } from '@/lib/navigation';
 import { BorrowerCard } from './borrower-card';
-import type { Correction, CorrectionKind } from './correction';
+import type { Correction } from './correction';
 import { CorrectionsCard, ReverseButton } from './correction-buttons';
 import { CorrectionSheet } from './correction-sheet';
 
@@ -80,9 +81,9 @@ export function StaffLoanScreen({ loanId }: { loanId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useLoan(loanId);
   const [correction, setCorrection] = useState<Correction | null>(null);
-  const [completedKind, setCompletedKind] = useState<CorrectionKind | null>(null);
+  const [outcome, setOutcome] = useConfirmation();
   const openCorrection = (selected: Correction): void => {
-    setCompletedKind(null);
+    setOutcome(null);
     setCorrection(selected);
   };
   return (
@@ -94,27 +95,21 @@ export function StaffLoanScreen({ loanId }: { loanId: string }): ReactNode {
       }
       onBack={goBack}
       onRefresh={query.refetch}
+      footer={outcome !== null && <Banner tone="success" message={outcome} />}
     >
       <QueryView query={query}>
         {(loan) => (
           <>
-            {completedKind && (
-              <Banner tone="success" message={t(`corrections.kinds.${completedKind}.done`)} />
-            )}
             <LoanDetails loan={loan} onSelect={openCorrection} />
             {correction && (
               <CorrectionSheet
                 loan={loan}
                 correction={correction}
                 onSuccess={() => {
-                  setCompletedKind(correction.kind);
+                  setOutcome(t(`corrections.kinds.${correction.kind}.done`));
                   setCorrection(null);
                 }}
-                onClose={() => {
-                  setCorrection(null);
-                  // A correction whose reply was lost may have been stored.
-                  void query.refetch();
-                }}
+                onClose={() => setCorrection(null)}
               />
             )}
           </>

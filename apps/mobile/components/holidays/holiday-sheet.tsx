@@ -3,7 +3,7 @@ import { routes, type Holiday } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/ui/form-sheet';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { DetailRow } from '@/components/ui/detail-row';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -34,7 +34,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
     command.sendRequest({ params: { date }, body: { name } }, onSaved),
   );
   return (
-    <FormSheet
+    <ConfirmSheet
       title={t(holiday ? 'holidays.edit' : 'holidays.add')}
       confirmLabel={t('common.save')}
       onConfirm={() => void saveHoliday()}
@@ -56,6 +56,6 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
         />
       )}
       <FormTextField control={control} name="name" label={t('holidays.name')} />
-    </FormSheet>
+    </ConfirmSheet>
   );
 }

@@ -18,20 +18,13 @@ import { SignSheet } from './sign-sheet';
 interface OpenOfferProps {
   application: Application;
   offer: Offer;
-  refetchApplication: () => Promise<unknown>;
 }
 
-function OpenOffer({ application, offer, refetchApplication }: OpenOfferProps): ReactNode {
+function OpenOffer({ application, offer }: OpenOfferProps): ReactNode {
   const { t } = useTranslation();
   const agreement = useOfferAgreement(application.id);
   const [openSheet, setOpenSheet] = useState<'sign' | 'decline' | null>(null);
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-    // After a refusal or a lost reply, the status or the agreement's text may have changed.
-    void refetchApplication();
-    void agreement.refetch();
-  }
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Screen
@@ -89,11 +82,5 @@ export function OfferScreen({ id }: { id: string }): ReactNode {
     );
   }
   if (application.status !== 'approved' || !application.offer) return <ApplicationScreen id={id} />;
-  return (
-    <OpenOffer
-      application={application}
-      offer={application.offer}
-      refetchApplication={query.refetch}
-    />
-  );
+  return <OpenOffer application={application} offer={application.offer} />;
 }

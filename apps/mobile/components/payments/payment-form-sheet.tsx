@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dateField, routes } from '@ponleu/contract';
-import { normalizePaymentRef, parsePaymentRef, PAYMENT_REF_LENGTH } from '@ponleu/rules';
+import { parsePaymentRef } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardPrompt } from '@/components/ui/use-discard-prompt';
+import { AmountField, BankTxnIdField } from '@/components/ui/transfer-fields';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { StepButtons } from '@/components/ui/step-buttons';
+import type { Command } from '@/hooks/use-command';
 import { usePaymentPreview, useRecordPayment, type PaymentBody } from '@/hooks/use-payments';
+import { isPaymentRefMistyped } from '@/lib/payment-ref';
 import { LoanMatch } from './loan-match';
 import { PaymentPreview } from './payment-preview';
 import { ReceivedDateField } from './received-date-field';
@@ -18,14 +20,14 @@ const formSchema = routes.recordPayment.body.extend({ receivedAt: dateField });
 
 interface ConfirmButtonsProps {
   payment: PaymentBody;
+  command: Command<'recordPayment'>;
   onBack: () => void;
   onRecorded: () => void;
 }
 
-function ConfirmButtons({ payment, onBack, onRecorded }: ConfirmButtonsProps): ReactNode {
+function ConfirmButtons({ payment, command, onBack, onRecorded }: ConfirmButtonsProps): ReactNode {
   const { t } = useTranslation();
   const preview = usePaymentPreview(payment);
-  const command = useRecordPayment();
   return (
     <StepButtons
       onBack={onBack}
@@ -51,33 +53,29 @@ export function PaymentFormSheet({
   onClose,
 }: PaymentFormSheetProps): ReactNode {
   const { t } = useTranslation();
+  const command = useRecordPayment();
   const [payment, setPayment] = useState<PaymentBody | null>(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { paymentRef: '', amount: '', bankTxnId: '', receivedAt: '', ...initialValues },
   });
-  const { prompt, requestClose } = useDiscardPrompt(formState.isDirty, onClose);
   const typedRef = useWatch({ control, name: 'paymentRef' });
   const paymentRef = parsePaymentRef(typedRef);
-  const isMistyped =
-    paymentRef === null && normalizePaymentRef(typedRef).length >= PAYMENT_REF_LENGTH;
 
-  if (prompt) {
-    return (
-      <Sheet title={t('payments.record')} onClose={requestClose}>
-        {prompt}
-      </Sheet>
-    );
-  }
   if (payment) {
     return (
       <Sheet
         title={t('payments.reviewTitle')}
-        onClose={requestClose}
+        isDirty={formState.isDirty}
+        onClose={onClose}
         footer={
           <ConfirmButtons
             payment={payment}
-            onBack={() => setPayment(null)}
+            command={command}
+            onBack={() => {
+              command.clearError();
+              setPayment(null);
+            }}
             onRecorded={onRecorded}
           />
         }
@@ -89,7 +87,8 @@ export function PaymentFormSheet({
   return (
     <Sheet
       title={t('payments.record')}
-      onClose={requestClose}
+      isDirty={formState.isDirty}
+      onClose={onClose}
       footer={
         <Button
           label={t('payments.review')}
@@ -102,24 +101,13 @@ export function PaymentFormSheet({
         control={control}
         name="paymentRef"
         label={t('common.terms.reference')}
-        error={isMistyped ? t('payments.mistypedRef') : undefined}
+        error={isPaymentRefMistyped(typedRef) ? t('payments.mistypedRef') : undefined}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       {paymentRef !== null && <LoanMatch paymentRef={paymentRef} />}
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('payments.amount')}
-        inputMode="decimal"
-      />
-      <FormTextField
-        control={control}
-        name="bankTxnId"
-        label={t('common.terms.bankTxnId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <AmountField control={control} name="amount" label={t('payments.amount')} />
+      <BankTxnIdField control={control} name="bankTxnId" />
       <Controller
         control={control}
         name="receivedAt"

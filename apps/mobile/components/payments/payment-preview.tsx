@@ -9,7 +9,7 @@ import { Divider } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-view';
 import { useFormat } from '@/hooks/use-format';
 import { useLoanByPaymentRef, usePaymentPreview, type PaymentBody } from '@/hooks/use-payments';
-import { ApiRefusal } from '@/lib/api/errors';
+import { isClientError } from '@/lib/api/errors';
 
 /** Whose loan a payment is for and what it would do, or why the server would refuse it. */
 export function PaymentPreview({ payment: body }: { payment: PaymentBody }): ReactNode {
@@ -17,8 +17,7 @@ export function PaymentPreview({ payment: body }: { payment: PaymentBody }): Rea
   const { formatAmount, formatDate } = useFormat();
   const current = useLoanByPaymentRef(body.paymentRef);
   const preview = usePaymentPreview(body);
-  if (preview.error instanceof ApiRefusal && preview.error.status < 500)
-    return <ErrorBanner error={preview.error} />;
+  if (isClientError(preview.error)) return <ErrorBanner error={preview.error} />;
   if (!preview.data) return <QueryFallback query={preview} />;
   if (!current.data) return <QueryFallback query={current} />;
   const { payment, loan } = preview.data;

@@ -3,7 +3,7 @@ import { routes } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/ui/form-sheet';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -24,7 +24,7 @@ export function CancelPayoutSheet({ payout, onDone, onClose }: PayoutSheetProps)
     ),
   );
   return (
-    <FormSheet
+    <ConfirmSheet
       title={t('payouts.cancelTitle')}
       confirmLabel={t('payouts.cancel')}
       onConfirm={() => void cancelLoan()}
@@ -36,6 +36,6 @@ export function CancelPayoutSheet({ payout, onDone, onClose }: PayoutSheetProps)
       <PayoutSummary payout={payout} />
       <FormTextField control={control} name="reason" label={t('common.terms.reason')} multiline />
       <Text color="muted">{t('payouts.cancelMessage')}</Text>
-    </FormSheet>
+    </ConfirmSheet>
   );
 }

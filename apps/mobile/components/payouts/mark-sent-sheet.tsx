@@ -4,11 +4,11 @@ import { addDays, countDaysBetween, getCambodiaDate } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/ui/form-sheet';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Field } from '@/components/ui/field';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
+import { BankTxnIdField } from '@/components/ui/transfer-fields';
 import { useFormat } from '@/hooks/use-format';
 import { useRecordDisbursement } from '@/hooks/use-payouts';
 import { useServerTime } from '@/hooks/use-server-time';
@@ -41,7 +41,7 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
     ),
   );
   return (
-    <FormSheet
+    <ConfirmSheet
       title={t('payouts.markSent')}
       confirmLabel={t('payouts.confirmSent', { amount })}
       onConfirm={() => void markSent()}
@@ -50,14 +50,7 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
       isDirty={formState.isDirty}
     >
       <PayoutSummary payout={payout} />
-      <FormTextField
-        control={control}
-        name="bankTxnId"
-        label={t('common.terms.bankTxnId')}
-        hint={t('payouts.bankTxnHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <BankTxnIdField control={control} name="bankTxnId" hint={t('payouts.bankTxnHint')} />
       {earlierDates.length > 0 && (
         <Field label={t('payouts.sentOn')}>
           <Select
@@ -72,6 +65,6 @@ export function MarkSentSheet({ payout, onDone, onClose }: PayoutSheetProps): Re
         </Field>
       )}
       <Text color="muted">{t('payouts.markSentMessage')}</Text>
-    </FormSheet>
+    </ConfirmSheet>
   );
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
+import { AmountField } from '@/components/ui/transfer-fields';
 import { useCreateNotice } from '@/hooks/use-notices';
 
 interface NoticeSheetProps {
@@ -31,12 +31,7 @@ export function NoticeSheet({ loanId, amount, onClose }: NoticeSheetProps): Reac
         command.sendRequest({ params: { id: loanId }, body }, onClose),
       )}
     >
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('repay.notice.amount')}
-        inputMode="decimal"
-      />
+      <AmountField control={control} name="amount" label={t('repay.notice.amount')} />
       <Text color="muted">{t('repay.notice.explanation')}</Text>
     </ConfirmSheet>
   );

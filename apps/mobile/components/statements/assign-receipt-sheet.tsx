@@ -1,5 +1,5 @@
 import { dateField, type Receipt } from '@ponleu/contract';
-import { normalizePaymentRef, parsePaymentRef, PAYMENT_REF_LENGTH } from '@ponleu/rules';
+import { parsePaymentRef } from '@ponleu/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaymentPreview } from '@/components/payments/payment-preview';
@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { usePaymentPreview, useRecordPayment, type PaymentBody } from '@/hooks/use-payments';
 import { isRefusal } from '@/lib/api/errors';
+import { isPaymentRefMistyped } from '@/lib/payment-ref';
 import { ReceiptSummary } from './receipt-summary';
 
 function AssignButton({
@@ -64,7 +65,6 @@ export function AssignReceiptSheet({
   const [typedRef, setTypedRef] = useState(initialPaymentRef);
   const [chosenDate, setChosenDate] = useState('');
   const paymentRef = parsePaymentRef(typedRef);
-  const isComplete = normalizePaymentRef(typedRef).length >= PAYMENT_REF_LENGTH;
   const buildPayment = (receivedAt: string | null | undefined): PaymentBody | null =>
     paymentRef && receivedAt
       ? { paymentRef, amount: receipt.amount, bankTxnId: receipt.bankTxnId, receivedAt }
@@ -92,7 +92,7 @@ export function AssignReceiptSheet({
       <TextField
         label={t('common.terms.reference')}
         hint={paymentRef ? undefined : t('statements.assign.referenceHint')}
-        error={isComplete && !paymentRef ? t('payments.mistypedRef') : undefined}
+        error={isPaymentRefMistyped(typedRef) ? t('payments.mistypedRef') : undefined}
         value={typedRef}
         onChangeText={setTypedRef}
         autoCapitalize="characters"

@@ -23,7 +23,7 @@ export function DismissReceiptSheet({
 }: DismissReceiptSheetProps): ReactNode {
   const { t } = useTranslation();
   const command = useDismissReceipt();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(routes.dismissReceipt.body),
     defaultValues: { bankTxnId: receipt.bankTxnId, reason: '' },
   });
@@ -34,6 +34,7 @@ export function DismissReceiptSheet({
       command={command}
       onConfirm={handleSubmit((body) => command.sendRequest({ body }, onDismissed))}
       onClose={onClose}
+      isDirty={formState.isDirty}
     >
       <Card>
         <ReceiptSummary receipt={receipt} />

@@ -1,10 +1,10 @@
 import { RECEIPT_STATUSES, type ReceiptStatus } from '@ponleu/contract';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/paged-list';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useReceipts } from '@/hooks/use-receipts';
 import { goBack } from '@/lib/navigation';
@@ -18,15 +18,18 @@ export function ReceiptsScreen(): ReactNode {
   const [status, setStatus] = useState<ReceiptStatus>('unmatched');
   // The sheets are outside the list, so that a refetch cannot unmount one that is open.
   const [action, setAction] = useState<ReceiptAction | null>(null);
-  const [completedKind, setCompletedKind] = useState<ReceiptAction['kind'] | null>(null);
+  const [outcome, setOutcome] = useConfirmation();
   const receipts = useReceipts(status);
-  useFocusEffect(useCallback(() => () => setCompletedKind(null), []));
-  const openSheet = useCallback((selected: ReceiptAction): void => {
-    setCompletedKind(null);
-    setAction(selected);
-  }, []);
-  const closeSheet = (kind: ReceiptAction['kind'] | null): void => {
-    setCompletedKind(kind);
+
+  const openSheet = useCallback(
+    (selected: ReceiptAction): void => {
+      setOutcome(null);
+      setAction(selected);
+    },
+    [setOutcome],
+  );
+  const closeSheet = (message: string | null): void => {
+    setOutcome(message);
     setAction(null);
   };
 
@@ -46,8 +49,8 @@ export function ReceiptsScreen(): ReactNode {
           title: t(`statements.receipts.emptyTitles.${status}`),
           message: t(`statements.receipts.emptyMessages.${status}`),
         }}
+        footer={outcome !== null && <Banner tone="success" message={outcome} />}
       >
-        {completedKind && <Banner tone="success" message={t(`statements.${completedKind}.done`)} />}
         <SegmentedTabs
           value={status}
           onChange={setStatus}
@@ -61,14 +64,14 @@ export function ReceiptsScreen(): ReactNode {
         <AssignReceiptSheet
           receipt={action.receipt}
           initialPaymentRef={action.paymentRef}
-          onAssigned={() => closeSheet(action.kind)}
+          onAssigned={() => closeSheet(t('statements.assign.done'))}
           onClose={() => closeSheet(null)}
         />
       )}
       {action?.kind === 'dismiss' && (
         <DismissReceiptSheet
           receipt={action.receipt}
-          onDismissed={() => closeSheet(action.kind)}
+          onDismissed={() => closeSheet(t('statements.dismiss.done'))}
           onClose={() => closeSheet(null)}
         />
       )}

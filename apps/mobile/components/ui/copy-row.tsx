@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { copyText } from '@/lib/platform/clipboard';
 import { Button } from './button';
 import { Row } from './layout';
@@ -17,14 +18,8 @@ interface CopyRowProps {
 
 export function CopyRow({ label, value, copyValue = value }: CopyRowProps): ReactNode {
   const { t } = useTranslation();
-  const [copiedValue, setCopiedValue] = useState<string | null>(null);
+  const [copiedValue, setCopiedValue] = useConfirmation(CONFIRMATION_DURATION_MS);
   const isCopied = copiedValue === copyValue;
-
-  useEffect(() => {
-    if (copiedValue === null) return;
-    const timer = setTimeout(() => setCopiedValue(null), CONFIRMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [copiedValue]);
 
   return (
     <Row wrap justify="space-between">

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { DiscardPrompt } from './discard-prompt';
 import { IconButton } from './icon-button';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Column, Row } from './layout';
@@ -15,27 +16,31 @@ export interface SheetProps {
   onClose: () => void;
   children: ReactNode;
   footer?: ReactNode;
+  /** Closing then asks before it discards what was typed. */
+  isDirty?: boolean;
 }
 
 /**
  * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted. A tap outside does
  * not close it, because that would discard typed text.
  */
-export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer, isDirty }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   // With large text, fixed bars and a keyboard or an error would fill a small screen.
   const hasFixedBars = !useIsLargeText();
+  const [isPrompting, setIsPrompting] = useState(false);
+  const requestClose = isDirty && !isPrompting ? (): void => setIsPrompting(true) : onClose;
   const titleBar = (
     <Row justify="space-between" style={styles.titleBar}>
       <Text variant="section" color="onDark" role="heading">
         {title}
       </Text>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} isOnDark />
+      <IconButton icon="close" label={t('common.close')} onPress={requestClose} isOnDark />
     </Row>
   );
-  const footerBar = footer && (
+  const footerBar = footer && !isPrompting && (
     <Column gap="sm" style={styles.footer}>
       {footer}
     </Column>
@@ -47,7 +52,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoider
         style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.md }]}
@@ -56,7 +61,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           {hasFixedBars && titleBar}
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             {!hasFixedBars && titleBar}
-            <View style={styles.content}>{children}</View>
+            <View style={styles.content}>
+              {isPrompting ? (
+                <DiscardPrompt onCancel={() => setIsPrompting(false)} onDiscard={onClose} />
+              ) : (
+                children
+              )}
+            </View>
             {!hasFixedBars && footerBar}
           </ScrollView>
           {hasFixedBars && footerBar}

@@ -18,6 +18,11 @@ export class NetworkError extends Error {
   override name = 'NetworkError';
 }
 
+/** A 4xx reply, which would be the same on each attempt. */
+export function isClientError(error: unknown): error is ApiRefusal {
+  return error instanceof ApiRefusal && error.status < 500;
+}
+
 export function isRefusal(error: unknown, code: RefusalCode): error is ApiRefusal {
   return error instanceof ApiRefusal && error.body.code === code;
 }

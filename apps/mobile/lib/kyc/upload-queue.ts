@@ -1,6 +1,6 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '@/lib/api/api';
-import { ApiRefusal, isRefusal } from '@/lib/api/errors';
+import { isClientError, isRefusal } from '@/lib/api/errors';
 import { photoFiles } from '@/lib/platform/photo-files';
 import type { LocalPhoto } from '@/store/kyc-draft';
 import { useSession } from '@/store/session';
@@ -25,10 +25,6 @@ const activeUserIds = new Set<string>();
 /** The API client signs as whoever is signed in, who may no longer be the photo's owner. */
 function canUpload(userId: string): boolean {
   return onlineManager.isOnline() && useSession.getState().user?.id === userId;
-}
-
-function isClientError(error: unknown): error is ApiRefusal {
-  return error instanceof ApiRefusal && error.status < 500;
 }
 
 async function attemptUpload(

@@ -6,14 +6,12 @@ import {
   type NetworkState,
 } from 'expo-network';
 import { AppState } from 'react-native';
-import { ApiRefusal } from '@/lib/api/errors';
+import { isClientError } from '@/lib/api/errors';
 
 const MAX_RETRY_COUNT = 2;
 
-/** A 4xx reply would be the same on each attempt. */
 export function shouldRetry(failureCount: number, error: Error): boolean {
-  const isClientError = error instanceof ApiRefusal && error.status < 500;
-  return !isClientError && failureCount < MAX_RETRY_COUNT;
+  return !isClientError(error) && failureCount < MAX_RETRY_COUNT;
 }
 
 export function createQueryClient(): QueryClient {
