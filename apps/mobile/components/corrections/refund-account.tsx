@@ -1,6 +1,7 @@
 import { formatNineDigits } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { CopyRow } from '@/components/ui/copy-row';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -14,15 +15,19 @@ export function RefundAccount({ applicationId }: { applicationId: string }): Rea
   return (
     <QueryView query={query}>
       {({ offer }) =>
-        offer && (
-          <Card title={t('corrections.refundAccount')}>
-            <CopyRow
-              label={t('common.profile.abaAccountNo')}
-              value={formatNineDigits(offer.abaAccountNo)}
-              copyValue={offer.abaAccountNo}
-            />
-            <DetailRow label={t('common.profile.abaHolderName')} value={offer.abaHolderName} />
-          </Card>
+        offer?.isAccountHidden ? (
+          <Banner icon="lock-outline" message={t('review.accountHidden')} />
+        ) : (
+          offer && (
+            <Card title={t('corrections.refundAccount')}>
+              <CopyRow
+                label={t('common.profile.abaAccountNo')}
+                value={formatNineDigits(offer.abaAccountNo)}
+                copyValue={offer.abaAccountNo}
+              />
+              <DetailRow label={t('common.profile.abaHolderName')} value={offer.abaHolderName} />
+            </Card>
+          )
         )
       }
     </QueryView>

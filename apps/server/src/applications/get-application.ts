@@ -1,4 +1,5 @@
 import type { Application, RouteInput } from '@ponleu/contract';
+import { hasHiddenAccount, maskAccountNo } from '../payouts/hidden-accounts';
 import { runInTransaction, type UserContext } from '../platform/context';
 import { Refusal, requireFound } from '../platform/refusal';
 import { changeApplication } from './change-application';
@@ -34,5 +35,10 @@ export async function getApplication(
   context: UserContext,
   { params }: RouteInput<'getApplication'>,
 ): Promise<Application> {
-  return buildApplicationReply(context, await readApplication(context, params.id));
+  const record = await readApplication(context, params.id);
+  const application = await buildApplicationReply(context, record);
+  const { offer } = application;
+  if (!offer || !(await hasHiddenAccount(context, [record]))) return application;
+  const abaAccountNo = maskAccountNo(offer.abaAccountNo);
+  return { ...application, offer: { ...offer, abaAccountNo, isAccountHidden: true } };
 }

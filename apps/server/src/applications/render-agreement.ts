@@ -17,6 +17,7 @@ import {
   type Quote,
 } from '@ponleu/rules';
 import { hash } from 'node:crypto';
+import { maskAccountNo } from '../payouts/hidden-accounts';
 import type { Services } from '../platform/services';
 import { AGREEMENT_SECTIONS, INSTALLMENT_LINE, PAYOFF_LINE } from './agreement-text';
 import type { ApplicationRecord } from './tables';
@@ -100,4 +101,8 @@ export function renderAgreement(input: AgreementInput, language: Language): Agre
     '\n\n',
   );
   return { language, text, sha256: hash('sha256', text) };
+}
+
+export function maskAgreementAccount(text: string, accountNo: string): string {
+  return text.replaceAll(formatNineDigits(accountNo, NO_BREAK_SPACE), maskAccountNo(accountNo));
 }

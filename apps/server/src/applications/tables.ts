@@ -37,7 +37,14 @@ export const applications = pgTable(
     index('applications_queue_index')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} in ('submitted', 'under_review')`),
-    index().on(table.userId, table.submittedAt, table.id),
+    // The last two columns let Home read only the index.
+    index('applications_borrower_index').on(
+      table.userId,
+      table.submittedAt,
+      table.id,
+      table.status,
+      table.decidedAt,
+    ),
     index().on(table.idNumber),
     index().on(table.abaAccountNo),
     index().on(table.decidedAt),

@@ -1,8 +1,10 @@
 import type { KycDocument, Page, RouteInput } from '@ponleu/contract';
+import { isUndecided } from '@ponleu/rules';
 import { recordAudit } from '../audit/record-audit';
+import { hasHiddenAccount } from '../payouts/hidden-accounts';
 import { runInTransaction, type UserContext } from '../platform/context';
 import { loadPage, mapPage } from '../platform/pagination';
-import { requireFound } from '../platform/refusal';
+import { Refusal, requireFound } from '../platform/refusal';
 import { getDocumentPageKey } from './store';
 import type { DocumentRecord } from './tables';
 
@@ -30,13 +32,19 @@ export async function getDocumentFile(
   const { stores, services } = context;
   const [document] = await stores.documents.findDocuments([params.id]);
   const { id, userId, kind, monthCovered, storagePath } = requireFound(document);
-  const content = requireFound(await services.files.readFile(storagePath));
   const applications = await stores.applications.findBorrowerApplications(userId);
+  const application = applications.find(({ documentIds }) => documentIds.includes(id));
+  const needsDecision = application !== undefined && isUndecided(application.status);
+  // A bank statement prints the account number.
+  if (kind === 'statement' && !needsDecision && (await hasHiddenAccount(context, applications)))
+    throw new Refusal('account_hidden');
+
+  const content = requireFound(await services.files.readFile(storagePath));
   await runInTransaction(context, (transaction) =>
     recordAudit(transaction, {
       action: 'photo_viewed',
       borrowerId: userId,
-      applicationId: applications.find(({ documentIds }) => documentIds.includes(id))?.id,
+      applicationId: application?.id,
       details: { documentId: id, kind, monthCovered },
     }),
   );

@@ -9,4 +9,8 @@ export interface PayoutStore {
   listAwaitingLoans(page: PageRequest): Promise<LoanRecord[]>;
   /** The accounts frozen on the applications, by application ID. */
   findAccounts(applicationIds: readonly string[]): Promise<Map<string, PayoutAccount>>;
+  /** One row for each loan that awaits disbursement to one of `accountNumbers`. */
+  findAwaitingPayouts(
+    accountNumbers: readonly string[],
+  ): Promise<{ abaAccountNo: string; claimedBy: string | null }[]>;
 }

@@ -1,23 +1,21 @@
 import type { LinkedAccount, Review, ReviewPhoto, RouteInput } from '@ponleu/contract';
-import { calculateIncomeShare, calculateQuote, createTerms, formatDecimal } from '@ponleu/rules';
+import {
+  calculateIncomeShare,
+  calculateQuote,
+  createTerms,
+  formatDecimal,
+  isUndecided,
+} from '@ponleu/rules';
 import { readApplication } from '../applications/get-application';
 import type { ApplicationRecord } from '../applications/tables';
 import { presentLoan } from '../loans/present-loan';
 import { loadSnapshots } from '../loans/snapshot';
-import type { LoanRecord } from '../loans/tables';
+import { hasHiddenAccount } from '../payouts/hidden-accounts';
 import type { Context, UserContext } from '../platform/context';
 import { requireFound } from '../platform/refusal';
 import { listChanges, presentFrozenDetails } from './frozen-details';
-import { hideAccount, shouldHideAccount } from './hide-account';
+import { hideAccount } from './hide-account';
 import { presentStaffApplications } from './staff-applications';
-
-async function findPreviousApplication(
-  { stores }: Context,
-  record: ApplicationRecord,
-): Promise<ApplicationRecord | undefined> {
-  const newestFirst = await stores.applications.findBorrowerApplications(record.userId);
-  return newestFirst[newestFirst.findIndex(({ id }) => id === record.id) + 1];
-}
 
 async function loadPhotos(
   { stores }: Context,
@@ -55,8 +53,8 @@ async function loadAccounts(
 async function loadLoans(
   context: Context,
   record: ApplicationRecord,
-  borrowerLoans: readonly LoanRecord[],
 ): Promise<Pick<Review, 'loan' | 'earlierLoans'>> {
+  const borrowerLoans = await context.stores.loans.findBorrowerLoans(record.userId);
   const loans = (await loadSnapshots(context, borrowerLoans.toReversed())).map(presentLoan);
   const loan = loans.find(({ applicationId }) => applicationId === record.id) ?? null;
   const earlierLoans = loans.filter(
@@ -81,16 +79,18 @@ export async function getReview(
   { params }: RouteInput<'getReview'>,
 ): Promise<Review> {
   const record = await readApplication(context, params.id);
-  const [previous, borrowerLoans] = await Promise.all([
-    findPreviousApplication(context, record),
-    context.stores.loans.findBorrowerLoans(record.userId),
-  ]);
-  const [[application, previousApplication], photos, accounts, loans] = await Promise.all([
-    presentStaffApplications(context, previous ? [record, previous] : [record]),
-    loadPhotos(context, record, previous),
-    loadAccounts(context, record),
-    loadLoans(context, record, borrowerLoans),
-  ]);
+  const newestFirst = await context.stores.applications.findBorrowerApplications(record.userId);
+  const previous = newestFirst[newestFirst.findIndex(({ id }) => id === record.id) + 1];
+  const [[application, previousApplication], photos, accounts, loans, isHidden] = await Promise.all(
+    [
+      presentStaffApplications(context, previous ? [record, previous] : [record]),
+      loadPhotos(context, record, previous),
+      loadAccounts(context, record),
+      loadLoans(context, record),
+      // A decision needs the account. A borrower's applications share photos, so they hide together.
+      !isUndecided(record.status) && hasHiddenAccount(context, newestFirst),
+    ],
+  );
   const review: Review = {
     application: requireFound(application),
     details: presentFrozenDetails(record),
@@ -103,5 +103,5 @@ export async function getReview(
     ...accounts,
     ...loans,
   };
-  return shouldHideAccount(record, borrowerLoans, context.actor.id) ? hideAccount(review) : review;
+  return isHidden ? hideAccount(review) : review;
 }

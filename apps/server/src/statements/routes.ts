@@ -3,6 +3,7 @@ import { errorCodes } from 'fastify';
 import type { Router } from '../platform/http/router';
 import { Refusal } from '../platform/refusal';
 import { dismissReceipt } from './dismiss-receipt';
+import { hideSenderAccounts } from './hide-sender-accounts';
 import { listReceipts } from './list-receipts';
 import { importAndRenderReport } from './render-report';
 
@@ -33,6 +34,8 @@ function registerImportRoute(router: Router): void {
 
 export function registerStatementRoutes(router: Router): void {
   router.addScope(registerImportRoute);
-  router.addHandler('listReceipts', listReceipts);
+  router.addHandler('listReceipts', async (context, input) =>
+    hideSenderAccounts(context, await listReceipts(context, input)),
+  );
   router.addCommand('dismissReceipt', dismissReceipt);
 }

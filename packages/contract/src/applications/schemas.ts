@@ -14,12 +14,18 @@ export const DECLINE_REASONS = [
 ] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
+const accountHiddenSchema = z
+  .literal(true)
+  .optional()
+  .describe('The account number is masked, because the caller has not claimed a payout to it');
+
 export const offerSchema = costSchema
   .extend({
     installments: z.array(z.object({ seq: z.int(), dueDay: z.int(), amountDue: decimalSchema })),
     expiresAt: timestampSchema,
     abaAccountNo: z.string(),
     abaHolderName: z.string(),
+    isAccountHidden: accountHiddenSchema,
   })
   .meta({ id: 'Offer' });
 export type Offer = z.infer<typeof offerSchema>;
@@ -52,12 +58,17 @@ export const agreementSchema = z
     text: z
       .string()
       .describe('Blank lines separate sections. The first line of each is its heading'),
-    sha256: sha256Schema.describe("The hex digest of the text's UTF-8 bytes"),
+    sha256: sha256Schema.describe("The hex digest of the unmasked text's UTF-8 bytes"),
   })
   .meta({ id: 'Agreement' });
 export type Agreement = z.infer<typeof agreementSchema>;
 
 export const signedAgreementSchema = agreementSchema
-  .extend({ signedName: z.string(), signedAt: timestampSchema, paymentRef: z.string() })
+  .extend({
+    signedName: z.string(),
+    signedAt: timestampSchema,
+    paymentRef: z.string(),
+    isAccountHidden: accountHiddenSchema,
+  })
   .meta({ id: 'SignedAgreement' });
 export type SignedAgreement = z.infer<typeof signedAgreementSchema>;

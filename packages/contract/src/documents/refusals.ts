@@ -17,4 +17,9 @@ export const documentRefusals = {
     en: 'You have sent too many photos today. Send the rest tomorrow.',
     km: 'ថ្ងៃនេះអ្នកបានផ្ញើរូបថតច្រើនពេកហើយ។ សូមផ្ញើរូបដែលនៅសល់នៅថ្ងៃស្អែក។',
   },
+  account_hidden: {
+    status: 409,
+    en: 'A payout to this borrower is waiting. Claim it to see their bank statements.',
+    km: 'អ្នកខ្ចីនេះកំពុងរង់ចាំការបើកប្រាក់។ សូមទទួលបន្ទុកបើកប្រាក់នេះ ដើម្បីមើលរបាយការណ៍គណនីធនាគាររបស់គាត់។',
+  },
 } satisfies RefusalTable;
