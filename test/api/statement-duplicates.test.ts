@@ -1,5 +1,6 @@
 import { IMPORT_BATCH_SIZE } from '@ponleu/server/statements/import-statement';
 import { describe, expect, vi } from 'vitest';
+import type { UserClient } from '../../dev/scenario/user-client';
 import { listDifferences, readBalances } from '../support/books';
 import { test } from '../support/loan-test';
 import { buildCredits, commitStatement, listOutcomes, listReceipts } from '../support/statements';
@@ -158,4 +159,33 @@ test("a credit with a disbursement's bank ID is pointed out", async ({ officer, 
     { bankTxnId: loan.bankTxnId, remark: loan.paymentRef },
   ]);
   expect(listOutcomes(report)).toEqual(['duplicate: outgoing_id']);
+});
+
+describe('a statement that ends with its only bank ID', () => {
+  async function commitRow(officer: UserClient, paymentRef: string, bankTxnId: string) {
+    const rawBody = `Date,Amount,Reference,Transaction ID\n2027-01-11,17.75,${paymentRef},${bankTxnId}`;
+    return listOutcomes(
+      await officer.callRoute('importStatement', { query: { commit: 'true' } }, { rawBody }),
+    );
+  }
+
+  test.for([
+    ['before the whole file', '700FT12', '700FT1234'],
+    ['after the whole file', '700FT1234', '700FT12'],
+    ['and saved with a final line break', '700FT12\r\n', '700FT1234'],
+  ])(
+    'is posted once when it is truncated %s',
+    async ([, firstId, secondId], { officer, loan, reloadLoan }) => {
+      await commitRow(officer, loan.paymentRef, firstId);
+      expect(await commitRow(officer, loan.paymentRef, secondId)).toEqual([
+        'unmatched: possibly_truncated',
+      ]);
+      expect((await reloadLoan()).paidTotal).toBe('17.75');
+    },
+  );
+
+  test('does not hold back an equal credit with another ID', async ({ officer, loan }) => {
+    await commitRow(officer, loan.paymentRef, '700FT1234');
+    expect(await commitRow(officer, loan.paymentRef, '700FT1235')).toEqual(['matched']);
+  });
 });

@@ -48,6 +48,10 @@ const EXPLANATIONS: Record<UnmatchedReason | DuplicateReason, LocalizedText> = {
     en: 'An officer recorded a payment with this loan, amount and date under another bank ID. If that ID was mistyped, reverse that payment before you assign this one.',
     km: 'មន្ត្រីបានកត់ត្រាការសងប្រាក់ដែលមានប្រាក់កម្ចី ចំនួន និងថ្ងៃដូចគ្នា ក្រោមលេខប្រតិបត្តិការផ្សេង។ បើលេខនោះវាយខុស សូមបញ្ច្រាសការសងនោះជាមុន រួចទើបភ្ជាប់ប្រាក់ចូលនេះ។',
   },
+  possibly_truncated: {
+    en: 'This loan has a payment with this amount and date, and one bank ID is the start of the other. A statement was probably cut off. If the bank shows only one transfer, mark this as not a repayment.',
+    km: 'ប្រាក់កម្ចីនេះមានការសងប្រាក់ដែលមានចំនួន និងថ្ងៃដូចគ្នា ហើយលេខប្រតិបត្តិការមួយជាផ្នែកដើមនៃលេខមួយទៀត។ របាយការណ៍ប្រហែលជាដាច់ចុង។ បើធនាគារបង្ហាញការផ្ទេរតែមួយ សូមសម្គាល់ប្រាក់ចូលនេះថាមិនមែនជាការសងប្រាក់។',
+  },
   reversed: {
     en: 'It was posted to a loan, and that payment was reversed.',
     km: 'ប្រាក់នេះធ្លាប់បានកត់ត្រាលើប្រាក់កម្ចី ហើយការសងនោះត្រូវបានបញ្ច្រាស។',

@@ -1,8 +1,8 @@
 import { formatDate, localizeValue, type DuplicateReason, type TextValues } from '@ponleu/contract';
-import { formatDecimal, formatUsd, getCambodiaDate } from '@ponleu/rules';
+import { formatDecimal, formatUsd, getCambodiaDate, normalizeBankTxnId } from '@ponleu/rules';
 import type { BankRegister } from '../loans/bank-register';
 import type { BankTransactionRecord, LoanRecord } from '../loans/tables';
-import type { IdentifiedCredit } from './identify-credits';
+import { isSyntheticId, type IdentifiedCredit } from './identify-credits';
 import { getReceivedOn, type Credit } from './reader/read-credit';
 
 interface Duplicate {
@@ -51,4 +51,22 @@ export function findDuplicate(
     compareAmounts(credit, { amountCents, currency: statement?.currency ?? 'USD' }) ??
     (statement ? undefined : compareTypedPayment(credit, transaction, loan));
   return conflict ?? { reason: status === 'payment' ? 'already_recorded' : `already_${status}` };
+}
+
+export type RepeatReason = 'possibly_typed' | 'possibly_truncated';
+
+/** Why a credit with a new bank ID may be one of `equalPayments`, which have its loan, amount and date. */
+export function findRepeatReason(
+  { credit, bankTxnId }: IdentifiedCredit,
+  equalPayments: readonly BankTransactionRecord[],
+): RepeatReason | null {
+  if (equalPayments.some(({ statement, key }) => statement === null || isSyntheticId(key)))
+    return 'possibly_typed';
+  const creditKey = normalizeBankTxnId(bankTxnId);
+  const hasTruncatedId = equalPayments.some(
+    ({ statement, key }) =>
+      (statement?.isIdAtFileEnd && creditKey.startsWith(key)) ||
+      (credit.isIdAtFileEnd && key.startsWith(creditKey)),
+  );
+  return hasTruncatedId ? 'possibly_truncated' : null;
 }

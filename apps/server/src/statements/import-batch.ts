@@ -2,10 +2,11 @@ import type { StatementRow } from '@ponleu/contract';
 import { formatDecimal, getEffectiveEntries, normalizeBankTxnId } from '@ponleu/rules';
 import { changeLoans, type Ledger } from '../loans/ledger';
 import type { LoanSnapshot } from '../loans/snapshot';
+import type { BankTransactionRecord } from '../loans/tables';
 import type { Context } from '../platform/context';
 import { explainReason } from './explanations';
-import { findDuplicate } from './find-duplicate';
-import { isSyntheticId, type IdentifiedCredit } from './identify-credits';
+import { findDuplicate, findRepeatReason } from './find-duplicate';
+import type { IdentifiedCredit } from './identify-credits';
 import { postCredit } from './post-credit';
 import { getReceivedOn } from './reader/read-credit';
 
@@ -26,30 +27,29 @@ function findEqualPaymentKeys(ledger: Ledger, identified: IdentifiedCredit): str
     .map(({ bankTxnId }) => normalizeBankTxnId(bankTxnId ?? ''));
 }
 
-/** Of the payments that equal a credit in `batch`, the keys that no statement supplied. */
-async function loadTypedKeys(ledger: Ledger, batch: IdentifiedCredit[]): Promise<Set<string>> {
+/** The bank transactions of the payments that equal a credit in `batch`, by key. */
+async function loadEqualPayments(
+  ledger: Ledger,
+  batch: IdentifiedCredit[],
+): Promise<Map<string, BankTransactionRecord>> {
   const keys = new Set(batch.flatMap((identified) => findEqualPaymentKeys(ledger, identified)));
   const transactions = await ledger.context.stores.loans.findBankTransactions([...keys]);
-  return new Set(
-    transactions
-      .filter(({ statement, key }) => statement === null || isSyntheticId(key))
-      .map(({ key }) => key),
-  );
+  return new Map(transactions.map((transaction) => [transaction.key, transaction]));
 }
 
 function importCredit(
   ledger: Ledger,
   identified: IdentifiedCredit,
-  typedKeys: Set<string>,
+  paymentsByKey: ReadonlyMap<string, BankTransactionRecord>,
 ): StatementRow {
   const { credit } = identified;
   const loans = findNamedLoans(ledger, identified).map((snapshot) => snapshot.loan);
   const loan = loans.length === 1 ? loans[0] : undefined;
-  const hasTypedPayment =
-    typedKeys.size > 0 &&
-    findEqualPaymentKeys(ledger, identified).some((key) => typedKeys.has(key));
+  const equalKeys = paymentsByKey.size > 0 ? findEqualPaymentKeys(ledger, identified) : [];
+  const equalPayments = equalKeys.flatMap((key) => paymentsByKey.get(key) ?? []);
+  const repeatReason = findRepeatReason(identified, equalPayments);
   const duplicate = findDuplicate(ledger.bank, identified, loan);
-  const reason = duplicate?.reason ?? postCredit(ledger, identified, { loans, hasTypedPayment });
+  const reason = duplicate?.reason ?? postCredit(ledger, identified, { loans, repeatReason });
   const postedOutcome = reason ? 'unmatched' : 'matched';
   return {
     line: credit.line,
@@ -74,7 +74,7 @@ export function importBatch(
   const paymentRefs = [...new Set(batch.flatMap((identified) => identified.paymentRefs))];
   const bankTxnIds = batch.map(({ bankTxnId }) => bankTxnId);
   return changeLoans(context, { paymentRefs, bankTxnIds, preview }, async (ledger) => {
-    const typedKeys = await loadTypedKeys(ledger, batch);
-    return batch.map((identified) => importCredit(ledger, identified, typedKeys));
+    const paymentsByKey = await loadEqualPayments(ledger, batch);
+    return batch.map((identified) => importCredit(ledger, identified, paymentsByKey));
   });
 }

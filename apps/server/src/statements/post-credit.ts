@@ -5,6 +5,7 @@ import type { Ledger } from '../loans/ledger';
 import { postPayment } from '../loans/post-payment';
 import type { LoanRecord } from '../loans/tables';
 import { Refusal } from '../platform/refusal';
+import type { RepeatReason } from './find-duplicate';
 import type { IdentifiedCredit } from './identify-credits';
 import type { Credit } from './reader/read-credit';
 import type { TransferDetails } from './statement-details';
@@ -18,27 +19,27 @@ const REASONS_BY_REFUSAL: Partial<Record<RefusalCode, UnmatchedReason>> = {
 interface CreditMatch {
   /** The loans that the remark names. */
   loans: LoanRecord[];
-  /** One of them has a payment with the credit's amount and date that an officer identified. */
-  hasTypedPayment: boolean;
+  /** Why the credit may be one of their payments, under another bank ID. */
+  repeatReason: RepeatReason | null;
 }
 
 function getTransferDetails(credit: Credit): TransferDetails {
-  const { currency, senderName, senderAccountNo, remark } = credit;
-  return { currency, senderName, senderAccountNo, remark };
+  const { currency, senderName, senderAccountNo, remark, isIdAtFileEnd } = credit;
+  return { currency, senderName, senderAccountNo, remark, isIdAtFileEnd };
 }
 
 /** Returns null after posting the payment, or the reason why it cannot be posted. */
 function postIfMatched(
   ledger: Ledger,
   { credit, paymentRefs }: IdentifiedCredit,
-  { loans, hasTypedPayment }: CreditMatch,
+  { loans, repeatReason }: CreditMatch,
 ): UnmatchedReason | null {
   const { amountCents, bankTxnId, receivedAtMs } = credit;
   const [loan] = loans;
   if (credit.currency !== 'USD') return 'not_usd';
   if (receivedAtMs === null || receivedAtMs > ledger.context.now.getTime())
     return 'impossible_date';
-  if (hasTypedPayment) return 'possibly_typed';
+  if (repeatReason) return repeatReason;
   if (bankTxnId === null) return 'no_bank_id';
   if (!loan) return paymentRefs.length > 0 ? 'unknown_reference' : 'no_reference';
   if (loans.length > 1) return 'several_references';

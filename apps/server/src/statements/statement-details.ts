@@ -6,6 +6,8 @@ export interface TransferDetails {
   senderName: string | null;
   senderAccountNo: string | null;
   remark: string;
+  /** Its bank ID was the last text in the file, so it may be truncated. */
+  isIdAtFileEnd?: boolean;
 }
 
 /** Stored with each imported credit. */

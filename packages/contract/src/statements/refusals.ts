@@ -94,6 +94,11 @@ export const statementRefusals = {
     en: 'Line {{line}}: the transaction ID “{{value}}” is damaged, as when a spreadsheet rounds it. Export the statement again, and keep that column as text.',
     km: 'បន្ទាត់ទី {{line}}៖ លេខប្រតិបត្តិការ «{{value}}» ខូច ដូចជាពេលកម្មវិធីតារាងបង្គត់លេខ។ សូមទាញយករបាយការណ៍ម្ដងទៀត ហើយទុកជួរឈរនោះជាអត្ថបទ។',
   },
+  statement_truncated: {
+    status: 400,
+    en: 'Line {{line}}: the statement seems cut off, because its last transaction ID, “{{value}}”, is shorter than the others. Copy or export it again. If that ID is complete, add a line break after it.',
+    km: 'បន្ទាត់ទី {{line}}៖ របាយការណ៍ទំនងជាដាច់ចុង ព្រោះលេខប្រតិបត្តិការចុងក្រោយ «{{value}}» ខ្លីជាងលេខផ្សេងទៀត។ សូមចម្លង ឬទាញយកម្ដងទៀត។ បើលេខនោះពេញលេញ សូមចុះបន្ទាត់ថ្មីបន្ទាប់ពីលេខនោះ។',
+  },
   receipt_already_resolved: {
     status: 409,
     en: 'This receipt was already assigned or marked as not a repayment. Reload the list.',

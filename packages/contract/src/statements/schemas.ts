@@ -20,6 +20,7 @@ const UNMATCHED_REASONS = [
   'loan_not_disbursed',
   'before_disbursement',
   'possibly_typed',
+  'possibly_truncated',
   'reversed',
 ] as const;
 export type UnmatchedReason = (typeof UNMATCHED_REASONS)[number];

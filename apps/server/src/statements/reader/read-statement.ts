@@ -4,7 +4,9 @@ import { Refusal } from '../../platform/refusal';
 import { parseAmount } from './amounts';
 import { createRowRefusal, type SourceRow } from './cells';
 import { inferConventions, type Conventions } from './conventions';
+import { decodeText } from './decode-text';
 import { parseDetailsText } from './details-text';
+import { FileEnding } from './file-ending';
 import { readCredit, type Credit } from './read-credit';
 import { classifyRow } from './row-kind';
 import {
@@ -81,18 +83,27 @@ async function* parseTransactions(
 /** Validates every row of a CSV, tab-separated or xlsx file, or refuses the whole file. */
 export async function readStatement(bytes: Buffer): Promise<Statement> {
   if (bytes.length > MAX_STATEMENT_BYTES) throw new Refusal('statement_too_large');
-  const rows = isWorkbook(bytes) ? await readWorkbookRows(bytes) : readTextRows(bytes);
+  const text = isWorkbook(bytes) ? '' : decodeText(bytes);
+  const rows = isWorkbook(bytes) ? await readWorkbookRows(bytes) : readTextRows(text);
   await checkRowLimit(rows);
   const conventions = await inferConventions(iterateTableRows(rows));
+  const ending = new FileEnding();
   let creditCount = 0;
   let skippedRowCount = 0;
   for await (const credit of parseTransactions(rows, conventions)) {
-    if (credit) creditCount += 1;
-    else skippedRowCount += 1;
+    if (credit) {
+      creditCount += 1;
+      ending.addCredit(credit);
+    } else {
+      skippedRowCount += 1;
+    }
   }
+  ending.checkLastId(text);
+  const endingLine = ending.findEndingLine(text);
   return {
     async *iterateCredits() {
-      for await (const credit of parseTransactions(rows, conventions)) if (credit) yield credit;
+      for await (const credit of parseTransactions(rows, conventions))
+        if (credit) yield credit.line === endingLine ? { ...credit, isIdAtFileEnd: true } : credit;
     },
     creditCount,
     skippedRowCount,

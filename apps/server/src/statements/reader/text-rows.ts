@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../platform/refusal';
 import { createRowRefusal, type SourceRow } from './cells';
-import { decodeText } from './decode-text';
 import { parseHeader } from './header';
 import { DELIMITERS, hasDateAndAmount } from './row-shapes';
 
@@ -59,13 +58,11 @@ function* parseRows(text: string, delimiter: string): Generator<SourceRow> {
 }
 
 /** Each iteration parses the text again, so the rows are never all in memory. */
-export function readTextRows(bytes: Buffer): Iterable<SourceRow> {
+export function readTextRows(rawText: string): Iterable<SourceRow> {
   // Files that were joined have a byte-order mark at each joint. The CR of a CRLF stays as trailing
   // whitespace, so an ordinary file is not copied.
   const text = removeQuotePadding(
-    decodeText(bytes)
-      .replace(/\r(?!\n)/g, '\n')
-      .replaceAll('\ufeff', ''),
+    rawText.replace(/\r(?!\n)/g, '\n').replaceAll('\ufeff', ''),
   ).trimEnd();
   if (text === '') throw new Refusal('statement_empty');
   const delimiter = findDelimiter(text);
