@@ -34,10 +34,15 @@ export function createMessageStore(tables: MemoryTables): MessageStore {
       markRead([message.id, ...older.map(({ id }) => id)], readAt);
     },
 
-    lockDueSms: async (now, limit) =>
-      selectOutbox()
-        .filter(({ smsDueAt, smsRetryAt }) => smsDueAt <= now && (!smsRetryAt || smsRetryAt <= now))
-        .slice(0, limit),
+    async lockDueSms(now, limit) {
+      const due = selectOutbox().filter(({ smsDueAt }) => smsDueAt <= now);
+      const deferred = due.filter(({ smsRetryAt }) => smsRetryAt && smsRetryAt > now);
+      const userIds = due
+        .map(({ userId }) => userId)
+        .filter((userId) => !deferred.some((row) => row.userId === userId))
+        .slice(0, limit);
+      return due.filter(({ userId }) => userIds.includes(userId));
+    },
     async updateSmsStates(states) {
       for (const { id, smsDueAt, smsRetryAt, smsAttemptCount } of states) {
         tables.updateRows(messages, (row) => row.id === id, {

@@ -202,6 +202,12 @@ test('a recipient or text in the request is ignored', async ({
   expect(await flushOutbox(server)).toEqual([buildExpectedSms(borrower)]);
 });
 
+test("a collector's SMS is not merged with another", async ({ server, loan, collector }) => {
+  await collector.callRoute('logContact', buildContactRequest(loan, 'sms'));
+  await collector.callRoute('logContact', buildContactRequest(loan, 'sms'));
+  expect(await flushOutbox(server)).toHaveLength(2);
+});
+
 test("a collector's SMS is dropped when it cannot go that day", async ({
   server,
   loan,

@@ -106,7 +106,7 @@ test("marking through a message leaves another borrower's inbox unread", async (
   borrower,
 }) => {
   const other = await server.createBorrower();
-  await queueMessages(server, other, 1);
+  await queueMessages(server, [other]);
   const [{ id }] = await listInbox(other);
   await other.callRoute('markMessagesReadThrough', { params: { id } });
   expect(await listInbox(borrower)).toMatchObject([{ readAt: null }, { readAt: null }]);
@@ -123,7 +123,7 @@ test.for(['markMessageRead', 'markMessagesReadThrough'] as const)(
 
 test('paging returns each message once when their times are equal', async ({ server }) => {
   const borrower = await server.createBorrower();
-  await queueMessages(server, borrower, 5);
+  await queueMessages(server, Array(5).fill(borrower));
   const first = await borrower.callRoute('listMessages', { query: { limit: 3 } });
   const second = await borrower.callRoute('listMessages', {
     query: { limit: 3, cursor: first.nextCursor },

@@ -1,5 +1,6 @@
 import { addDays, getCambodiaDate, REMINDER_KINDS } from '@ponleu/rules';
 import { refreshDueLoans } from '@ponleu/server/loans/refresh-due-loans';
+import { planSms } from '@ponleu/server/messages/plan-sms';
 import { createContext } from '@ponleu/server/platform/context';
 import { expect } from 'vitest';
 import type { UserClient } from '../../dev/scenario/user-client';
@@ -93,12 +94,34 @@ test.for([
 });
 
 test.for([
-  ['dropped after a full payment', '17.75', 0],
-  ['kept after a partial payment', '17.74', 1],
-] as const)("a reminder's SMS is %s", async ([, amount, reminderSmsCount], { server, loan }) => {
+  ['dropped after a full payment', '17.75', ['payment_received']],
+  ['kept after a partial payment', '17.74', ['payment_received', 'due_today']],
+] as const)(
+  "a reminder's SMS is %s",
+  async ([, amount, expectedKinds], { server, borrower, loan }) => {
+    await runNightlyJob(server, '2027-02-10');
+    await server.recordPayment(loan, amount);
+    server.setTime('2027-02-10T08:00:00');
+    const context = createContext(server.services);
+    const newest = await context.stores.messages.listMessages(borrower.id, {
+      after: null,
+      limit: 2,
+    });
+
+    const [{ messageIds }] = await planSms(context, newest);
+
+    const announced = newest.filter(({ id }) => messageIds.includes(id));
+    expect(announced.map(({ content }) => content.kind)).toEqual(expectedKinds);
+  },
+);
+
+test("a stale reminder does not suppress another message's SMS", async ({
+  server,
+  borrower,
+  loan,
+}) => {
   await runNightlyJob(server, '2027-02-10');
-  await server.recordPayment(loan, amount);
+  await server.recordPayment(loan, '17.75');
   server.setTime('2027-02-10T08:00:00');
-  const paymentSmsCount = 1;
-  expect(await flushOutbox(server)).toHaveLength(paymentSmsCount + reminderSmsCount);
+  expect(await flushOutbox(server)).toEqual([buildExpectedSms(borrower)]);
 });

@@ -1,4 +1,6 @@
+import { createUser } from '@ponleu/server/auth/user-accounts';
 import { MAX_SMS_BACKOFF_MS, sendDueSms, SMS_LEASE_MS } from '@ponleu/server/messages/send-due-sms';
+import { createContext, runInTransaction } from '@ponleu/server/platform/context';
 import { expect, vi } from 'vitest';
 import { test as apiTest } from '../support/api-test';
 import { buildExpectedSms, flushOutbox, queueMessages } from '../support/messages';
@@ -13,6 +15,20 @@ const test = apiTest.extend({
   },
 });
 
+/** Queues one message for each of BACKLOG_SIZE new borrowers, and returns them. */
+async function queueBacklog(server: TestServer) {
+  server.services.logger.level = 'error';
+  const borrowers = await runInTransaction(createContext(server.services), (context) =>
+    Promise.all(
+      Array.from({ length: BACKLOG_SIZE }, () =>
+        createUser(context, { phone: server.generatePhone(), role: 'borrower', staffName: null }),
+      ),
+    ),
+  );
+  await queueMessages(server, borrowers);
+  return borrowers;
+}
+
 /** Starts a worker whose gateway request never settles, and resolves once that request is made. */
 function startStalledWorker({ services }: TestServer) {
   return new Promise<void>((resolve) => {
@@ -22,14 +38,42 @@ function startStalledWorker({ services }: TestServer) {
 }
 
 test('a queued SMS is sent once', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   expect(await flushOutbox(server)).toEqual([buildExpectedSms(borrower)]);
   server.advanceTime(SMS_LEASE_MS);
   expect(await flushOutbox(server)).toEqual([]);
 });
 
+test('two messages that were queued overnight share one SMS', async ({ server, borrower }) => {
+  for (const time of ['2027-01-11T19:00:00', '2027-01-12T00:05:00']) {
+    server.setTime(time);
+    await queueMessages(server, [borrower]);
+  }
+  server.setTime('2027-01-12T08:00:00');
+  expect(await flushOutbox(server)).toEqual([buildExpectedSms(borrower)]);
+  expect(await server.services.database.stores.messages.findOldestSmsDueAt()).toBeNull();
+});
+
+test('messages that were queued during an outage share one SMS', async ({ server, borrower }) => {
+  await queueMessages(server, [borrower]);
+  server.services.sms.isAvailable = false;
+  await flushOutbox(server);
+  await queueMessages(server, [borrower]);
+  server.services.sms.isAvailable = true;
+  const duringBackoff = await flushOutbox(server);
+  server.advanceTime(MAX_SMS_BACKOFF_MS);
+  expect([...duringBackoff, ...(await flushOutbox(server))]).toEqual([buildExpectedSms(borrower)]);
+});
+
+test('a message that follows a sent SMS gets its own', async ({ server, borrower }) => {
+  await queueMessages(server, [borrower]);
+  await flushOutbox(server);
+  await queueMessages(server, [borrower]);
+  expect(await flushOutbox(server)).toEqual([buildExpectedSms(borrower)]);
+});
+
 test("an SMS uses the borrower's language at the time of sending", async ({ server, borrower }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   await borrower.callRoute('setLanguage', { body: { language: 'km' } });
   expect(await flushOutbox(server)).toMatchObject([{ text: expect.stringContaining('សារថ្មី') }]);
 });
@@ -42,7 +86,7 @@ test.for([
 ] as const)(
   'at %s the sender sends %i due SMS',
   async ([time, expectedCount], { server, borrower }) => {
-    await queueMessages(server, borrower, 1);
+    await queueMessages(server, [borrower]);
     server.setTime(`2027-01-12T${time}`);
     expect(await flushOutbox(server)).toHaveLength(expectedCount);
   },
@@ -52,7 +96,7 @@ test('nothing is sent when contact hours end while a batch is being prepared', a
   server,
   borrower,
 }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   server.setTime('2027-01-11T17:59:59');
   const { users } = server.services.database.stores;
   const { findUsers } = users;
@@ -65,8 +109,8 @@ test('nothing is sent when contact hours end while a batch is being prepared', a
   expect(await flushOutbox(server)).toHaveLength(1);
 });
 
-test('a gateway outage loses no SMS', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, BACKLOG_SIZE);
+test('a gateway outage loses no SMS', async ({ server }) => {
+  await queueBacklog(server);
   server.services.sms.isAvailable = false;
   for (let attempt = 0; attempt < 8; attempt += 1) {
     await flushOutbox(server);
@@ -77,7 +121,7 @@ test('a gateway outage loses no SMS', async ({ server, borrower }) => {
 });
 
 test('the backoff doubles from 5 seconds up to a minute', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   const attemptSeconds = [];
   vi.spyOn(server.services.sms, 'sendSms').mockImplementation(async () => {
     attemptSeconds.push((server.services.clock.getNow().getTime() - START_TIME.getTime()) / 1_000);
@@ -90,8 +134,8 @@ test('the backoff doubles from 5 seconds up to a minute', async ({ server, borro
   expect(attemptSeconds).toEqual([0, 5, 15, 35, 75, 135, 195]);
 });
 
-test('a run stops after the gateway rejects a whole batch', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, BACKLOG_SIZE);
+test('a run stops after the gateway rejects a whole batch', async ({ server }) => {
+  await queueBacklog(server);
   const sendSms = vi
     .spyOn(server.services.sms, 'sendSms')
     .mockRejectedValue(new Error('Gateway unavailable'));
@@ -99,14 +143,14 @@ test('a run stops after the gateway rejects a whole batch', async ({ server, bor
   expect(sendSms).toHaveBeenCalledTimes(50);
 });
 
-test('one rejected SMS does not delay the others', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, BACKLOG_SIZE);
+test('one rejected SMS does not delay the others', async ({ server }) => {
+  await queueBacklog(server);
   vi.spyOn(server.services.sms, 'sendSms').mockRejectedValueOnce(new Error('Number rejected'));
   expect(await flushOutbox(server)).toHaveLength(BACKLOG_SIZE - 1);
 });
 
 test('a retry waits for contact hours', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   server.setTime('2027-01-11T17:59:59');
   server.services.sms.isAvailable = false;
   await flushOutbox(server);
@@ -117,8 +161,10 @@ test('a retry waits for contact hours', async ({ server, borrower }) => {
   expect(await flushOutbox(server)).toHaveLength(1);
 });
 
-test('concurrent workers send each SMS once', async ({ server, borrower }) => {
-  await queueMessages(server, borrower, BACKLOG_SIZE);
+test('concurrent workers send each borrower one SMS for two messages', async ({ server }) => {
+  const borrowers = await queueBacklog(server);
+  server.advanceTime(1);
+  await queueMessages(server, borrowers.toReversed());
   const sendSms = vi.spyOn(server.services.sms, 'sendSms');
   await Promise.all(Array.from({ length: 3 }, () => sendDueSms(server.services)));
   expect(sendSms).toHaveBeenCalledTimes(BACKLOG_SIZE);
@@ -129,7 +175,7 @@ test("a stalled worker's SMS is sent by another only after the lease expires", a
   server,
   borrower,
 }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   await startStalledWorker(server);
   server.advanceTime(SMS_LEASE_MS - 1);
   expect(await flushOutbox(server)).toEqual([]);
@@ -137,11 +183,8 @@ test("a stalled worker's SMS is sent by another only after the lease expires", a
   expect(await flushOutbox(server)).toHaveLength(1);
 });
 
-test('an aborted run settles its current batch and leaves the rest', async ({
-  server,
-  borrower,
-}) => {
-  await queueMessages(server, borrower, BACKLOG_SIZE);
+test('an aborted run settles its current batch and leaves the rest', async ({ server }) => {
+  await queueBacklog(server);
   const controller = new AbortController();
   server.services.sms.onSend = () => controller.abort();
   await sendDueSms(server.services, controller.signal);
@@ -153,7 +196,7 @@ test('a failed attempt does not reset the age of the oldest unsent SMS', async (
   server,
   borrower,
 }) => {
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   server.services.sms.isAvailable = false;
   await flushOutbox(server);
   expect(await server.services.database.stores.messages.findOldestSmsDueAt()).toEqual(START_TIME);
@@ -161,7 +204,7 @@ test('a failed attempt does not reset the age of the oldest unsent SMS', async (
 
 test('the SMS of a deleted account is dropped', async ({ server, borrower }) => {
   await borrower.callRoute('deleteAccount', {});
-  await queueMessages(server, borrower, 1);
+  await queueMessages(server, [borrower]);
   expect(await flushOutbox(server)).toEqual([]);
   expect(await server.services.database.stores.messages.findOldestSmsDueAt()).toBeNull();
 });

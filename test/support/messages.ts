@@ -21,13 +21,10 @@ export async function listInbox(borrower: UserClient) {
   return (await borrower.callRoute('listMessages', {})).items;
 }
 
-export function queueMessages(
-  { services }: TestServer,
-  { id: userId }: UserClient,
-  messageCount: number,
-) {
+/** Queues one message for each element of `recipients`. */
+export function queueMessages({ services }: TestServer, recipients: { id: string }[]) {
   const now = services.clock.getNow();
-  const messages = Array.from({ length: messageCount }, () =>
+  const messages = recipients.map(({ id: userId }) =>
     createMessageRecord(
       { now },
       { userId, subjectId: generateId(), content: { kind: 'support_reply' } },

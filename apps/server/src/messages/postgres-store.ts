@@ -1,4 +1,5 @@
-import { and, eq, isNull, lte, min, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, min, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { buildKeyset } from '../platform/database/keyset';
 import { prepareBulkInsert, prepareBulkUpdate, type Connection } from '../platform/database/sql';
 import type { MessageStore } from './store';
@@ -37,19 +38,26 @@ export function createMessageStore(connection: Connection): MessageStore {
         .where(and(eq(messages.userId, userId), isNotNewer, isUnread));
     },
 
-    lockDueSms: (now, limit) =>
-      connection
+    async lockDueSms(now, limit) {
+      // Row locks would let two workers each take a part of one user's messages.
+      await connection.execute(sql`select pg_advisory_xact_lock(hashtext('sms_outbox'))`);
+      const isDue = lte(messages.smsDueAt, now);
+      const others = alias(messages, 'others');
+      const deferred = connection
+        .select({ id: others.id })
+        .from(others)
+        .where(and(eq(others.userId, messages.userId), gt(others.smsRetryAt, now)));
+      const userIds = connection
+        .select({ userId: messages.userId })
+        .from(messages)
+        .where(and(isDue, notExists(deferred)))
+        .orderBy(messages.smsDueAt)
+        .limit(limit);
+      return connection
         .select()
         .from(messages)
-        .where(
-          and(
-            lte(messages.smsDueAt, now),
-            or(isNull(messages.smsRetryAt), lte(messages.smsRetryAt, now)),
-          ),
-        )
-        .orderBy(messages.smsDueAt)
-        .limit(limit)
-        .for('no key update', { skipLocked: true }),
+        .where(and(isDue, inArray(messages.userId, userIds)));
+    },
     updateSmsStates: prepareBulkUpdate(connection, messages, {
       statementName: 'update_sms_states',
       keyNames: ['id'],

@@ -2,8 +2,7 @@ import { MESSAGE_WAITING_SMS } from '@ponleu/contract';
 import { getNextContactTime, MINUTE_MS } from '@ponleu/rules';
 import { createContext } from '../platform/context';
 import type { Services } from '../platform/services';
-import type { UserRecord } from '../users/tables';
-import { findSmsRecipients } from './sms-recipients';
+import { planSms, type PlannedSms } from './plan-sms';
 import type { SmsState } from './store';
 import type { MessageRecord } from './tables';
 
@@ -14,9 +13,10 @@ export const SMS_LEASE_MS = MINUTE_MS;
 const MIN_BACKOFF_MS = 5_000;
 export const MAX_SMS_BACKOFF_MS = MINUTE_MS;
 
-type Delivery = { message: MessageRecord } & (
-  { outcome: 'sent' | 'dropped' } | { outcome: 'failed'; error: unknown }
-);
+interface Failure {
+  messageIds: string[];
+  error: unknown;
+}
 
 function isContactTime({ clock }: Services): boolean {
   const now = clock.getNow();
@@ -37,22 +37,22 @@ function leaseDueMessages({ database, clock }: Services): Promise<MessageRecord[
   });
 }
 
+/** Null once the gateway has accepted the SMS. */
 async function deliverSms(
   { sms }: Services,
-  message: MessageRecord,
-  recipient: UserRecord | undefined,
-): Promise<Delivery> {
-  if (!recipient) return { message, outcome: 'dropped' };
+  { recipient, messageIds }: PlannedSms,
+): Promise<Failure | null> {
   try {
     await sms.sendSms({ to: recipient.phone, text: MESSAGE_WAITING_SMS[recipient.language] });
-    return { message, outcome: 'sent' };
+    return null;
   } catch (error) {
-    return { message, outcome: 'failed', error };
+    return { messageIds, error };
   }
 }
 
-function getNextSmsState({ message, outcome }: Delivery, now: Date): SmsState {
-  if (outcome !== 'failed') return { ...message, smsDueAt: null, smsRetryAt: null };
+function getNextSmsState(message: MessageRecord, failures: Failure[], now: Date): SmsState {
+  const hasFailed = failures.some(({ messageIds }) => messageIds.includes(message.id));
+  if (!hasFailed) return { ...message, smsDueAt: null, smsRetryAt: null };
   const backoffMs = Math.min(
     MIN_BACKOFF_MS * 2 ** (message.smsAttemptCount - 1),
     MAX_SMS_BACKOFF_MS,
@@ -70,21 +70,19 @@ export async function sendDueSms(services: Services, signal?: AbortSignal): Prom
   while (!signal?.aborted && isContactTime(services)) {
     const messages = await leaseDueMessages(services);
     if (messages.length === 0) return;
-    const recipients = await findSmsRecipients(createContext(services), messages);
+    const planned = await planSms(createContext(services), messages);
     // Contact hours can end during the queries above.
     if (!isContactTime(services)) return;
 
-    const deliveries = await Promise.all(
-      messages.map((message) => deliverSms(services, message, recipients.get(message.id))),
-    );
-    const states = deliveries.map((delivery) => getNextSmsState(delivery, services.clock.getNow()));
+    const results = await Promise.all(planned.map((sms) => deliverSms(services, sms)));
+    const failures = results.filter((result) => result !== null);
+    const now = services.clock.getNow();
+    const states = messages.map((message) => getNextSmsState(message, failures, now));
     await services.database.runTransaction((stores) => stores.messages.updateSmsStates(states));
 
-    const errors = deliveries.flatMap((delivery) =>
-      delivery.outcome === 'failed' ? [delivery.error] : [],
-    );
-    if (errors.length === 0) continue;
-    services.logger.warn({ err: errors[0], failedCount: errors.length }, 'SMS delivery failed');
-    if (!deliveries.some(({ outcome }) => outcome === 'sent')) return;
+    const failedCount = failures.length;
+    if (failedCount === 0) continue;
+    services.logger.warn({ err: failures[0]?.error, failedCount }, 'SMS delivery failed');
+    if (failedCount === planned.length) return;
   }
 }

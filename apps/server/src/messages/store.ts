@@ -14,7 +14,10 @@ export interface MessageStore {
   /** Like markRead, for `message` and every older message of the same user. */
   markReadThrough(message: MessageRecord, readAt: Date): Promise<void>;
 
-  /** Oldest first. Skips rows that are locked, or whose smsRetryAt is after `now`. */
+  /**
+   * Locks the outbox. Returns its oldest `limit` due messages, with their users' other due ones.
+   * Skips a user who has a message whose smsRetryAt is after `now`.
+   */
   lockDueSms(now: Date, limit: number): Promise<MessageRecord[]>;
   updateSmsStates(states: readonly SmsState[]): Promise<void>;
   /** Over all unsent SMS, so it lies in the future while they wait for contact hours. */

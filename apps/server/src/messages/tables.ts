@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { defineInstant } from '../platform/database/columns';
 import type { MessageContent } from './message-content';
@@ -22,6 +22,7 @@ export const messages = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index('messages_unread_index').on(table.userId).where(isNull(table.readAt)),
     index().on(table.smsDueAt).where(isNotNull(table.smsDueAt)),
   ],
 );

@@ -6,6 +6,12 @@ import type { MessageRecord } from './tables';
 
 const EXPIRING_KINDS: ReadonlySet<string> = new Set([...REMINDER_KINDS, 'overdue_notice']);
 
+export interface PlannedSms {
+  recipient: UserRecord;
+  /** The messages that this one SMS announces. */
+  messageIds: string[];
+}
+
 function isSmsStale({ content, createdAt }: MessageRecord, { loan, state }: LoanSnapshot): boolean {
   switch (content.kind) {
     case 'due_soon':
@@ -21,11 +27,11 @@ function isSmsStale({ content, createdAt }: MessageRecord, { loan, state }: Loan
   }
 }
 
-/** The recipient of each message's SMS, by message ID. Omits stale ones and deleted accounts. */
-export async function findSmsRecipients(
+/** One SMS for all of a borrower's messages. Omits stale messages and deleted accounts. */
+export async function planSms(
   context: Context,
   messages: readonly MessageRecord[],
-): Promise<Map<string, UserRecord>> {
+): Promise<PlannedSms[]> {
   const { stores } = context;
   const loanIds = messages
     .filter(({ content }) => EXPIRING_KINDS.has(content.kind))
@@ -36,12 +42,15 @@ export async function findSmsRecipients(
   ]);
   const snapshots = await loadSnapshots(context, loans);
 
-  const recipients = new Map<string, UserRecord>();
+  const planned = new Map<string, PlannedSms>();
   for (const message of messages) {
-    const user = users.find(({ id }) => id === message.userId);
+    const recipient = users.find(({ id }) => id === message.userId);
     const snapshot = snapshots.find(({ loan }) => loan.id === message.subjectId);
-    if (snapshot && isSmsStale(message, snapshot)) continue;
-    if (user && !user.deletedAt) recipients.set(message.id, user);
+    if (!recipient || recipient.deletedAt || (snapshot && isSmsStale(message, snapshot))) continue;
+    // A collector's SMS is an entry in the contact log, so it is never merged with another.
+    const key = message.content.kind === 'overdue_notice' ? message.id : recipient.id;
+    const messageIds = [...(planned.get(key)?.messageIds ?? []), message.id];
+    planned.set(key, { recipient, messageIds });
   }
-  return recipients;
+  return [...planned.values()];
 }
