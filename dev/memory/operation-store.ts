@@ -5,7 +5,7 @@ import type { MemoryTables } from './memory-tables';
 export function createOperationStore(tables: MemoryTables): OperationStore {
   return {
     findLatestNightlyRun: async () =>
-      tables.selectRows(nightlyRuns).sort((a, b) => b.date.localeCompare(a.date))[0],
+      tables.selectRows(nightlyRuns).sort((left, right) => right.date.localeCompare(left.date))[0],
     async saveNightlyRun(run) {
       tables.deleteRows(nightlyRuns, ({ date }) => date === run.date);
       tables.insertRows(nightlyRuns, [run]);

@@ -25,7 +25,7 @@ async function playHistory(scenario: Scenario, endTime: Date): Promise<void> {
     scenario.createStaff(role, label, phone);
   const createApplicant = ({ phone }: Login, name: string): Promise<UserClient> =>
     scenario.createApplicant({ fullName: `SAMPLE ${name}` }, phone);
-  const lendTo = async (
+  const createLoan = async (
     borrower: UserClient,
     amountUsd: number,
     termMonths: 2 | 3,
@@ -38,24 +38,24 @@ async function playHistory(scenario: Scenario, endTime: Date): Promise<void> {
   const collector = await createStaff(LOGINS.collector);
   await createStaff(LOGINS.secondCollector);
   const paidOff = await createApplicant(LOGINS.paidOff, 'DARA');
-  const firstLoan = await lendTo(paidOff, 50, 2);
+  const firstLoan = await createLoan(paidOff, 50, 2);
   await moveToDaysAgo(110);
   await scenario.recordPayment(firstLoan, '26.25');
   await moveToDaysAgo(79);
   await scenario.recordPayment(firstLoan, '26.25');
   await moveToDaysAgo(70);
-  const secondLoan = await lendTo(paidOff, 70, 2);
+  const secondLoan = await createLoan(paidOff, 70, 2);
   const capped = await createApplicant(LOGINS.capped, 'VISAL');
-  const cappedLoan = await lendTo(capped, 30, 3);
+  const cappedLoan = await createLoan(capped, 30, 3);
   await moveToDaysAgo(40);
   await scenario.recordPayment(secondLoan, '36.75');
   const active = await createApplicant(LOGINS.active, 'BOPHA');
-  const activeLoan = await lendTo(active, 50, 3);
+  const activeLoan = await createLoan(active, 50, 3);
   await moveToDaysAgo(36);
-  const overdueLoan = await lendTo(await createApplicant(LOGINS.overdue, 'RITHY'), 50, 2);
+  const overdueLoan = await createLoan(await createApplicant(LOGINS.overdue, 'RITHY'), 50, 2);
   await moveToDaysAgo(32);
   const inGrace = await createApplicant(LOGINS.inGrace, 'MALIS');
-  await lendTo(inGrace, 40, 3);
+  await createLoan(inGrace, 40, 3);
   await moveToDaysAgo(20);
   await scenario.recordPayment(cappedLoan, '5.00');
   await moveToDaysAgo(11);

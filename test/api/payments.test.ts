@@ -5,7 +5,7 @@ import { test } from '../support/loan-test';
 const buildBody = (loan, overrides = {}) => ({
   body: { paymentRef: loan.paymentRef, amount: '17.75', bankTxnId: 'TXN-1', ...overrides },
 });
-const withKey = (key) => ({ headers: { 'idempotency-key': key } });
+const buildKeyOptions = (key) => ({ headers: { 'idempotency-key': key } });
 
 describe('POST /payments', () => {
   test('pays the oldest installment and gives a receipt', async ({ officer, loan }) => {
@@ -138,14 +138,18 @@ describe('Idempotency-Key', () => {
     loan,
     reloadLoan,
   }) => {
-    const first = await officer.callRoute('recordPayment', buildBody(loan), withKey('key-1'));
+    const first = await officer.callRoute(
+      'recordPayment',
+      buildBody(loan),
+      buildKeyOptions('key-1'),
+    );
     await officer.callRoute('reversePayment', {
       params: { id: first.payment.id },
       body: { reason: 'Wrong loan' },
     });
-    expect(await officer.callRoute('recordPayment', buildBody(loan), withKey('key-1'))).toEqual(
-      first,
-    );
+    expect(
+      await officer.callRoute('recordPayment', buildBody(loan), buildKeyOptions('key-1')),
+    ).toEqual(first);
     expect((await reloadLoan()).paidTotal).toBe('0.00');
   });
 
@@ -155,31 +159,33 @@ describe('Idempotency-Key', () => {
     reloadLoan,
   }) => {
     const replies = await Promise.all(
-      [1, 2, 3, 4].map(() => officer.callRoute('recordPayment', buildBody(loan), withKey('key-1'))),
+      [1, 2, 3, 4].map(() =>
+        officer.callRoute('recordPayment', buildBody(loan), buildKeyOptions('key-1')),
+      ),
     );
     expect(new Set(replies.map(({ payment }) => payment.id)).size).toBe(1);
     expect((await reloadLoan()).payments).toHaveLength(1);
   });
 
   test('the same key with another body is refused', async ({ officer, loan, reloadLoan }) => {
-    await officer.callRoute('recordPayment', buildBody(loan), withKey('key-1'));
+    await officer.callRoute('recordPayment', buildBody(loan), buildKeyOptions('key-1'));
     const refusal = await officer.getRefusal(
       'recordPayment',
       buildBody(loan, { bankTxnId: 'TXN-2' }),
-      withKey('key-1'),
+      buildKeyOptions('key-1'),
     );
     expect(refusal).toMatchObject({ status: 422, code: 'idempotency_key_reused' });
     expect((await reloadLoan()).payments).toHaveLength(1);
   });
 
   test('a reused key does not fail the payments that arrive with it', async ({ officer, loan }) => {
-    await officer.callRoute('recordPayment', buildBody(loan), withKey('key-3'));
+    await officer.callRoute('recordPayment', buildBody(loan), buildKeyOptions('key-3'));
     const responses = await Promise.all(
       [0, 1, 2, 3, 4, 5].map((index) =>
         officer.sendRequest(
           'recordPayment',
           buildBody(loan, { bankTxnId: `NEW-${index}` }),
-          withKey(`key-${index}`),
+          buildKeyOptions(`key-${index}`),
         ),
       ),
     );
@@ -190,20 +196,21 @@ describe('Idempotency-Key', () => {
     await officer.getRefusal(
       'recordPayment',
       buildBody(loan, { bankTxnId: loan.bankTxnId }),
-      withKey('key-1'),
+      buildKeyOptions('key-1'),
     );
     expect(
-      (await officer.sendRequest('recordPayment', buildBody(loan), withKey('key-1'))).status,
+      (await officer.sendRequest('recordPayment', buildBody(loan), buildKeyOptions('key-1')))
+        .status,
     ).toBe(200);
   });
 
   test('a key belongs to its user', async ({ server, officer, loan }) => {
-    await officer.callRoute('recordPayment', buildBody(loan), withKey('key-1'));
+    await officer.callRoute('recordPayment', buildBody(loan), buildKeyOptions('key-1'));
     const colleague = await server.createStaff('officer');
     const reply = await colleague.callRoute(
       'recordPayment',
       buildBody(loan, { bankTxnId: 'TXN-2' }),
-      withKey('key-1'),
+      buildKeyOptions('key-1'),
     );
     expect(reply.loan.payments).toHaveLength(2);
   });

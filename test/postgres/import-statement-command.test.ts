@@ -1,9 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { createManualClock } from '../../dev/stand-ins/clock';
+import { runAdmin } from '../support/admin-command';
 import { test as loanTest } from '../support/loan-test';
 import { buildStatement } from '../support/statements';
 import { startTestServer, type TestServer } from '../support/test-server';
@@ -26,17 +26,7 @@ function runImport(server: TestServer, content: string | null, ...flags: string[
   onTestFinished(() => rmSync(directory, { recursive: true }));
   const path = join(directory, 'របាយការណ៍ (1).csv');
   if (content !== null) writeFileSync(path, content);
-  const args = [
-    '--import=tsx',
-    'apps/server/src/main/admin.ts',
-    'import-statement',
-    path,
-    ...flags,
-  ];
-  return spawnSync(process.execPath, args, {
-    env: { DATABASE_URL: server.databaseUrl },
-    encoding: 'utf8',
-  });
+  return runAdmin(server, 'import-statement', path, ...flags);
 }
 
 test('without --commit, the command prints a preview and posts nothing', async ({

@@ -1,17 +1,10 @@
 import { rebuildFigures } from '@ponleu/server/books/verification/rebuild-figures';
-import { spawnSync } from 'node:child_process';
 import { describe, expect, vi } from 'vitest';
 import { runQuery } from '../../dev/postgres-server';
+import { runAdmin } from '../support/admin-command';
 import { listDifferences } from '../support/books';
 import { test } from '../support/loan-test';
 import type { TestServer } from '../support/test-server';
-
-function runAdmin(server: TestServer, command: string) {
-  return spawnSync(process.execPath, ['--import=tsx', 'apps/server/src/main/admin.ts', command], {
-    env: { DATABASE_URL: server.databaseUrl },
-    encoding: 'utf8',
-  });
-}
 
 function buildJournalInsert(loanIdSql: string) {
   return `insert into journal_entries (id, posted_at, kind, loan_id, bank, loans_receivable,

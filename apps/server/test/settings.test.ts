@@ -22,12 +22,12 @@ const REQUIRED_SETTINGS = {
   KANNEL_SENDER: 'Sample',
 };
 
-function parseWith(overrides: Record<string, string>) {
+function parseOverrides(overrides: Record<string, string>) {
   return parseSettings(settingsSchema, { ...REQUIRED_SETTINGS, ...overrides });
 }
 
 test('the required settings are enough', () => {
-  expect(parseWith({})).toMatchObject({
+  expect(parseOverrides({})).toMatchObject({
     HOST: '127.0.0.1',
     LENDER_ABA_ACCOUNT_NO: '000111222',
     ALLOWED_ORIGINS: [],
@@ -36,7 +36,7 @@ test('the required settings are enough', () => {
 });
 
 test.for(Object.keys(REQUIRED_SETTINGS))('a blank %s is named', (name) => {
-  expect(() => parseWith({ [name]: ' ' })).toThrow(`${name}: is not set`);
+  expect(() => parseOverrides({ [name]: ' ' })).toThrow(`${name}: is not set`);
 });
 
 test.for([
@@ -51,18 +51,18 @@ test.for([
   ['TRUSTED_PROXIES', 'true'],
   ['PORT', 'eighty'],
 ] as const)('an invalid %s is named without its value', ([name, value]) => {
-  expect(() => parseWith({ [name]: value })).toThrow(`${name}: `);
-  expect(() => parseWith({ [name]: value })).not.toThrow(value);
+  expect(() => parseOverrides({ [name]: value })).toThrow(`${name}: `);
+  expect(() => parseOverrides({ [name]: value })).not.toThrow(value);
 });
 
 test('the S3 store requires its own settings', () => {
-  expect(() => parseWith({ PHOTO_STORE: 's3' })).toThrow(
+  expect(() => parseOverrides({ PHOTO_STORE: 's3' })).toThrow(
     /S3_ENDPOINT.*S3_BUCKET.*S3_ACCESS_KEY_ID.*S3_SECRET_ACCESS_KEY/s,
   );
 });
 
 test('origins are reduced to the form that a browser sends', () => {
-  const { ALLOWED_ORIGINS } = parseWith({
+  const { ALLOWED_ORIGINS } = parseOverrides({
     ALLOWED_ORIGINS: 'https://App.example.com/, http://localhost:8081',
   });
   expect(ALLOWED_ORIGINS).toEqual(['https://app.example.com', 'http://localhost:8081']);

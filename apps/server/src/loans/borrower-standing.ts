@@ -3,6 +3,8 @@ import type { Context } from '../platform/context';
 import type { LoanRecord } from './tables';
 
 export interface BorrowerStanding {
+  /** Oldest first. */
+  loans: LoanRecord[];
   creditLimitUsd: number;
   /** Oldest first. A reversal can reopen a loan beside a newer one. */
   unsettledLoans: LoanRecord[];
@@ -14,6 +16,7 @@ export async function loadBorrowerStanding(
 ): Promise<BorrowerStanding> {
   const loans = await stores.loans.findBorrowerLoans(userId);
   return {
+    loans,
     creditLimitUsd: calculateCreditLimit(loans.filter((loan) => loan.isSettledOnTime).length),
     unsettledLoans: loans.filter((loan) => isUnsettled(loan.status)),
   };

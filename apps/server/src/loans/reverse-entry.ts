@@ -5,7 +5,7 @@ import { Refusal, requireFound } from '../platform/refusal';
 import { changeLoans } from './ledger';
 import { presentPayment } from './present-entry';
 import { presentLoan } from './present-loan';
-import type { LoanSnapshot } from './snapshot';
+import { findReversalTime, type LoanSnapshot } from './snapshot';
 import type { EntryRecord } from './tables';
 
 async function reverseEntry(
@@ -21,11 +21,8 @@ async function reverseEntry(
     context,
     { loanIds: [loanId], bankTxnIds, preview: query.preview },
     (ledger) => {
-      if (
-        ledger.getLoan(loanId).entries.some(({ reversesEntryId }) => reversesEntryId === entry.id)
-      ) {
+      if (findReversalTime(entry, ledger.getLoan(loanId).entries))
         throw new Refusal('already_reversed');
-      }
       const snapshot = ledger.applyChange(loanId, {
         journalKind: 'reversal',
         entry: { kind: 'reversal', amountCents, reversesEntryId: entry.id, reason },

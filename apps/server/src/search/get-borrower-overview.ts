@@ -12,16 +12,15 @@ export async function getBorrowerOverview(
   { params: { id } }: RouteInput<'getBorrowerOverview'>,
 ): Promise<BorrowerOverview> {
   const { stores } = context;
-  const [borrowers, standing, applications, loans, tickets] = await Promise.all([
+  const [borrowers, { creditLimitUsd, loans }, applications, tickets] = await Promise.all([
     stores.search.findBorrowers([id]),
     loadBorrowerStanding(context, id),
     stores.applications.findBorrowerApplications(id),
-    stores.loans.findBorrowerLoans(id),
     stores.support.findBorrowerTickets(id),
   ]);
   return {
     ...requireFound(borrowers.get(id)),
-    creditLimitUsd: standing.creditLimitUsd,
+    creditLimitUsd,
     applications: await presentStaffApplications(context, applications),
     loans: (await loadSnapshots(context, loans.toReversed())).map(presentLoan),
     tickets: tickets.map(presentTicket),
