@@ -3,6 +3,7 @@ import type { TestServer } from '../support/test-server';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
+import { STAFF_LAYOUTS } from './support/staff-layouts';
 import { loadTranslator } from './support/translations';
 
 /** Ends on 19 February, with one loan 9 days past due and one that was paid that day. */
@@ -15,10 +16,7 @@ async function createBook(server: TestServer) {
   return server.getOfficer();
 }
 
-for (const { language, width } of [
-  { language: 'en', width: 1280 },
-  { language: 'km', width: 390 },
-] as const) {
+for (const { language, width } of STAFF_LAYOUTS) {
   const t = loadTranslator(language);
 
   test.describe(`${language}, ${width} wide`, () => {

@@ -3,6 +3,7 @@ import { formatDateTime } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
+import { STAFF_LAYOUTS } from './support/staff-layouts';
 import { loadTranslator } from './support/translations';
 
 const NEXT_MORNING = new Date('2027-02-17T08:00:00+07:00');
@@ -21,10 +22,7 @@ async function recordDialledUrls(page: Page) {
   return urls;
 }
 
-for (const [language, width] of [
-  ['en', 1280],
-  ['km', 390],
-] as const) {
+for (const { language, width } of STAFF_LAYOUTS) {
   const t = loadTranslator(language);
 
   test(`a collector's working day (${language}, ${width} wide)`, async ({ page, server }) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Language, Loan } from '@ponleu/contract';
+import { LANGUAGES, type Language, type Loan } from '@ponleu/contract';
 import type { TestServer } from '../support/test-server';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
@@ -16,7 +16,7 @@ async function submitReason(page: Page, reason: string, language: Language = 'en
   await page.getByRole('button', { name: t('corrections.review') }).click();
 }
 
-for (const language of ['en', 'km'] as const) {
+for (const language of LANGUAGES) {
   const t = loadTranslator(language);
 
   test(`an officer records an owed refund (${language})`, async ({ page, server }) => {
@@ -97,7 +97,7 @@ test('a waiver whose reply is lost is stored once', async ({ page, server }) => 
   expect((await borrower.callRoute('getLoan', { params: loan })).adjustments).toHaveLength(1);
 });
 
-test.describe('at a desk', () => {
+test.describe('on a wide screen', () => {
   test.use({ viewport: { width: 1280, height: 900 } });
 
   test('a reversal shows the late fees that it would bring back', async ({ page, server }) => {

@@ -4,6 +4,7 @@ import { addDays, getCambodiaDate } from '@ponleu/rules';
 import { LOGINS } from '../../dev/seed/logins';
 import { createDevEnvironment, startDevProcess } from '../support/dev-process';
 import { createKycDriver } from './support/kyc-driver';
+import { getButton } from './support/locators';
 import { signInThroughUi } from './support/open-app';
 import { fillPaymentForm } from './support/payment-form';
 import { loadTranslator } from './support/translations';
@@ -13,10 +14,7 @@ const FULL_NAME = 'SAMPLE JOURNEY';
 const t = loadTranslator('en');
 
 const clickButton = (page: Page, key: string, values = {}) =>
-  page
-    .getByRole('button', { name: t(key, values), exact: true })
-    .last()
-    .click();
+  getButton(page, t(key, values)).last().click();
 const openTab = (page: Page, key: string) =>
   page.getByRole('tab', { name: t(`navigation.destinations.${key}`), exact: true }).click();
 
@@ -64,15 +62,15 @@ async function applyForLoan(page: Page) {
   await page.getByText(t('application.pendingTitle')).waitFor();
 }
 
-async function approveReducedAmount(desk: Page) {
-  await desk.getByRole('button', { name: FULL_NAME }).click();
-  await clickButton(desk, 'common.documents.selfie');
-  await expect(desk.getByRole('dialog').getByRole('img')).toBeVisible();
-  await clickButton(desk, 'common.close');
-  await clickButton(desk, 'review.approve');
-  await desk.getByLabel('Amount to offer').fill('40');
-  await clickButton(desk, 'review.confirmApprove');
-  await desk.getByRole('dialog').waitFor({ state: 'hidden' });
+async function approveReducedAmount(officerPage: Page) {
+  await officerPage.getByRole('button', { name: FULL_NAME }).click();
+  await clickButton(officerPage, 'common.documents.selfie');
+  await expect(officerPage.getByRole('dialog').getByRole('img')).toBeVisible();
+  await clickButton(officerPage, 'common.close');
+  await clickButton(officerPage, 'review.approve');
+  await officerPage.getByLabel('Amount to offer').fill('40');
+  await clickButton(officerPage, 'review.confirmApprove');
+  await officerPage.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 async function signOffer(page: Page) {
@@ -84,13 +82,13 @@ async function signOffer(page: Page) {
   await page.getByText(t('application.signedTitle')).waitFor();
 }
 
-async function recordDisbursement(desk: Page) {
-  await openTab(desk, 'payouts');
-  await clickButton(desk, 'payouts.claim');
-  await clickButton(desk, 'payouts.markSent');
-  await desk.getByLabel(t('common.terms.bankTxnId')).fill('OUT-1');
-  await clickButton(desk, 'payouts.confirmSent', { amount: '$40.00' });
-  await desk.getByRole('dialog').waitFor({ state: 'hidden' });
+async function recordDisbursement(officerPage: Page) {
+  await openTab(officerPage, 'payouts');
+  await clickButton(officerPage, 'payouts.claim');
+  await clickButton(officerPage, 'payouts.markSent');
+  await officerPage.getByLabel(t('common.terms.bankTxnId')).fill('OUT-1');
+  await clickButton(officerPage, 'payouts.confirmSent', { amount: '$40.00' });
+  await officerPage.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 async function copyValue(page: Page, label: string) {
@@ -102,32 +100,32 @@ test('a new borrower is lent US$40 and repays it, and a restart keeps it all', a
   page,
   browser,
 }) => {
-  const desk = await browser.newPage({ viewport: { width: 1280, height: 800 } });
+  const officerPage = await browser.newPage({ viewport: { width: 1280, height: 800 } });
   await signIn(page, '+85512345678');
   await applyForLoan(page);
-  await signIn(desk, LOGINS.officer.phone, true);
-  await approveReducedAmount(desk);
+  await signIn(officerPage, LOGINS.officer.phone, true);
+  await approveReducedAmount(officerPage);
   await signOffer(page);
-  await recordDisbursement(desk);
+  await recordDisbursement(officerPage);
 
   const receivedOn = addDays(getCambodiaDate(new Date()), 28);
   await dev.setClock(`${receivedOn}T12:00:00+07:00`);
-  await openTab(desk, 'payments');
+  await openTab(officerPage, 'payments');
   const amounts = [];
   for (const choice of ['installment', 'payoff']) {
     await page.goto(`${webServer.url}/repay`);
     await page.getByRole('tab', { name: t(`repay.choices.${choice}`) }).click();
     amounts.push(await copyValue(page, 'Amount'));
-    await fillPaymentForm(desk, {
+    await fillPaymentForm(officerPage, {
       paymentRef: await copyValue(page, 'Reference'),
       amount: amounts.at(-1),
       bankTxnId: choice,
       receivedOn,
     });
-    await clickButton(desk, 'payments.confirm');
-    await desk.getByRole('dialog').waitFor({ state: 'hidden' });
+    await clickButton(officerPage, 'payments.confirm');
+    await officerPage.getByRole('dialog').waitFor({ state: 'hidden' });
   }
-  await desk.close();
+  await officerPage.close();
   await dev.stop();
   dev = await startDevProcess(env);
   await page.goto(`${webServer.url}/home`);

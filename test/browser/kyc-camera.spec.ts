@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@ponleu/contract';
 import { SELFIE } from '../support/photos';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
@@ -5,7 +6,7 @@ import { createKycDriver } from './support/kyc-driver';
 import { openApp } from './support/open-app';
 import { API_PREFIX } from './support/web-server';
 
-for (const language of ['en', 'km'] as const) {
+for (const language of LANGUAGES) {
   test.describe(() => {
     test.use({ permissions: [] });
 

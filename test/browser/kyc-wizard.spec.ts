@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { createKycDriver } from './support/kyc-driver';
@@ -5,7 +6,7 @@ import { openApp } from './support/open-app';
 
 const FULL_NAME = 'SAMPLE BOPHA';
 
-for (const language of ['en', 'km'] as const) {
+for (const language of LANGUAGES) {
   test(`a new borrower finishes the wizard with ten camera photos (${language})`, async ({
     page,
     server,
@@ -53,6 +54,17 @@ for (const language of ['en', 'km'] as const) {
     expect(await borrower.callRoute('submitApplication', { body })).toMatchObject({
       fullName: FULL_NAME,
     });
+  });
+
+  test(`an income in riel is named beside its field (${language})`, async ({ page, server }) => {
+    const kyc = createKycDriver(page, language);
+    await openApp(page, await server.createApplicant(), { path: '/kyc?step=income', language });
+
+    await kyc.getField('monthlyIncomeUsd').fill('800000');
+    await kyc.pressContinue();
+
+    await expect(page.getByRole('alert')).toContainText(/riel|រៀល/);
+    await checkScreen(page, `kyc-riel-${language}`);
   });
 
   test(`acceptance 4: a 17-year-old sees the age reason and cannot proceed (${language})`, async ({

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/open-app';
 import { loadTranslator } from './support/translations';
 
@@ -102,5 +103,16 @@ for (const language of LANGUAGES) {
     await checkScreen(page, `not-found-${language}`);
     await page.getByRole('button', { name: t('navigation.goHome') }).click();
     await expect(page).toHaveURL('/welcome');
+  });
+}
+
+for (const destination of ['Find a borrower', 'Holidays']) {
+  test(`Back leads from ${destination} to More on a phone`, async ({ page, server }) => {
+    await openApp(page, await server.getOfficer(), { path: '/staff/more' });
+    await page.getByText(destination, { exact: true }).click();
+
+    await getButton(page, 'Go back').click();
+
+    await expect(page).toHaveURL('/staff/more');
   });
 }

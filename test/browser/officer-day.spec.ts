@@ -2,32 +2,27 @@ import type { Page } from '@playwright/test';
 import { formatDate } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/open-app';
+import { STAFF_LAYOUTS } from './support/staff-layouts';
 import { loadTranslator } from './support/translations';
 
-const DESKS = [
-  { language: 'en', viewport: { width: 1280, height: 800 } },
-  { language: 'km', viewport: { width: 390, height: 844 } },
-] as const;
-
-for (const { language, viewport } of DESKS) {
+for (const { language, width } of STAFF_LAYOUTS) {
   const t = loadTranslator(language);
   const clickButton = (page: Page, key: string, values = {}) =>
-    page.getByRole('button', { name: t(key, values), exact: true }).click();
+    getButton(page, t(key, values)).click();
 
   /** Checks the open sheet, then confirms it. */
   async function confirmSheet(page: Page, key: string, values = {}) {
-    const button = page
-      .getByRole('dialog')
-      .getByRole('button', { name: t(key, values), exact: true });
+    const button = getButton(page.getByRole('dialog'), t(key, values));
     await expect(button).toBeEnabled();
     await checkScreen(page, `${key}-${language}`);
     await button.click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
-  test.describe(`an officer at ${viewport.width} wide, in ${language}`, () => {
-    test.use({ viewport });
+  test.describe(`an officer at ${width} wide, in ${language}`, () => {
+    test.use({ viewport: { width, height: 800 } });
 
     test('works through the queue, with the next application open each time', async ({
       page,

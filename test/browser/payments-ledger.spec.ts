@@ -1,13 +1,12 @@
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/open-app';
 import { fillPaymentForm } from './support/payment-form';
+import { STAFF_LAYOUTS } from './support/staff-layouts';
 import { loadTranslator } from './support/translations';
 
-for (const [language, width] of [
-  ['en', 1280],
-  ['km', 390],
-] as const) {
+for (const { language, width } of STAFF_LAYOUTS) {
   const t = loadTranslator(language);
 
   test(`an officer records a noticed transfer on the date received (${language}, ${width} wide)`, async ({
@@ -66,4 +65,24 @@ test('a repeated bank ID is named before anything is recorded', async ({ page, s
     `${payment.bankTxnId} is already recorded, for $5.00`,
   );
   await expect(page.getByRole('button', { name: 'Record payment' })).toBeDisabled();
+});
+
+test('a payment that is recorded far down the notices is confirmed in view', async ({
+  page,
+  server,
+}) => {
+  for (let noticeCount = 0; noticeCount < 8; noticeCount += 1) {
+    const { borrower, loan } = await server.createActiveLoan();
+    await borrower.callRoute('createNotice', { params: { id: loan.id }, body: { amount: '5' } });
+  }
+  await openApp(page, await server.getOfficer(), { path: '/staff/payments' });
+  await page.getByRole('tab', { name: 'I have paid' }).click();
+
+  await getButton(page, 'Record it').nth(7).click();
+  await page.getByRole('textbox', { name: 'Bank transaction ID' }).fill('IN-1');
+  await page.getByRole('combobox', { name: 'Date received' }).selectOption('2027-01-11');
+  await getButton(page, 'See what it does').click();
+  await getButton(page, 'Record payment').click();
+
+  await expect(page.getByText('Payment recorded.')).toBeInViewport();
 });

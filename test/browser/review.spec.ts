@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/open-app';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance 11: an offer can only be at or below the request', async ({ page, server }) => {
   const { application } = await server.createApplication({ amountUsd: 40 });
@@ -122,14 +118,3 @@ test('Holidays warns when it holds no future date', async ({ page, server }) => 
   await expect(page.getByText('No future holiday is listed')).toBeVisible();
   await checkScreen(page, 'holidays-warning');
 });
-
-for (const destination of ['Find a borrower', 'Holidays']) {
-  test(`Back leads from ${destination} to More on a phone`, async ({ page, server }) => {
-    await openApp(page, await server.getOfficer(), { path: '/staff/more' });
-    await page.getByText(destination, { exact: true }).click();
-
-    await getButton(page, 'Go back').click();
-
-    await expect(page).toHaveURL('/staff/more');
-  });
-}

@@ -1,13 +1,9 @@
-import type { Page } from '@playwright/test';
 import { LANGUAGES } from '@ponleu/contract';
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/open-app';
 import { loadTranslator } from './support/translations';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 for (const language of LANGUAGES) {
   test(`an application hides the account of an unclaimed payout (${language})`, async ({

@@ -44,7 +44,7 @@ for (const language of LANGUAGES) {
     await expect(page).toHaveURL('/home');
   });
 
-  test(`staff reach their desk only with the right authenticator code (${language})`, async ({
+  test(`staff reach the queue only with the right authenticator code (${language})`, async ({
     page,
     server,
   }) => {

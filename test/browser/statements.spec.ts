@@ -3,16 +3,14 @@ import { buildCredits, buildStatement, commitStatement, listReceipts } from '../
 import { checkScreen } from './support/check-screen';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
+import { STAFF_LAYOUTS } from './support/staff-layouts';
 import { loadTranslator } from './support/translations';
 
 function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
 }
 
-for (const [language, width] of [
-  ['en', 1280],
-  ['km', 390],
-] as const) {
+for (const { language, width } of STAFF_LAYOUTS) {
   test.describe(`in ${language} at ${width} wide`, () => {
     const t = loadTranslator(language);
     test.use({ viewport: { width, height: 844 } });

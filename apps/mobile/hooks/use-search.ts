@@ -7,15 +7,15 @@ const DEBOUNCE_DELAY_MS = 300;
 
 /** Searches once typing pauses. An empty `text` searches nothing. */
 export function useBorrowerSearch(text: string): PagedQuery<SearchResult> {
-  const [settledText, setSettledText] = useState(text);
+  const [debouncedText, setDebouncedText] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
   return usePagedQuery(
     'searchBorrowers',
-    { query: { text: settledText } },
-    { enabled: settledText !== '' },
+    { query: { text: debouncedText } },
+    { enabled: debouncedText !== '' },
   );
 }
 

@@ -16,7 +16,7 @@ interface TicketForm {
   sendTicket: () => void;
 }
 
-/** The field's value is the persisted draft itself, so there is no second copy to keep in step. */
+/** The field's value is the persisted draft itself, so there is no second copy to synchronize. */
 export function useTicketForm(): TicketForm {
   const { formatFieldError } = useFormat();
   const userId = useSession((state) => state.user?.id ?? '');

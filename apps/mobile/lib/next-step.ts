@@ -12,7 +12,7 @@ export type NextStepKind =
   | 'offer'
   | 'awaitingPayout';
 
-export interface NextStep {
+interface NextStep {
   kind: NextStepKind;
   href: Href;
 }

@@ -38,7 +38,7 @@ interface SessionState {
   tokens: Tokens | null;
   /** True from a sign-in with no profile until the eligibility questions open. */
   isNewBorrower: boolean;
-  /** Changes with each sign-in and sign-out, so that a late reply can be told from a current one. */
+  /** Incremented at each sign-in and sign-out, to detect a reply that belongs to an earlier session. */
   generation: number;
   /** Why the previous session ended. */
   endReason: EndReason | null;

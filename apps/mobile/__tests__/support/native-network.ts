@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Networking } from 'react-native';
 
-export interface NativeRequest {
+interface NativeRequest {
   id: number;
   url: string;
   headers: Record<string, string>;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryView } from '@/components/ui/query-view';
 import { useAuditEvents } from '@/hooks/use-audit';
 import { AuditRow } from './audit-row';
@@ -15,11 +16,6 @@ function EventList({ events }: { events: AuditEvent[] }): ReactNode {
   const groupedEvents = groupPhotoViews(events);
   return (
     <>
-      <Column role="list" gap="sm">
-        {(isGrouped ? groupedEvents : events).map((event) => (
-          <AuditRow key={event.id} event={event} />
-        ))}
-      </Column>
       {groupedEvents.length < events.length && (
         <Button
           variant="text"
@@ -27,6 +23,11 @@ function EventList({ events }: { events: AuditEvent[] }): ReactNode {
           onPress={() => setIsGrouped(!isGrouped)}
         />
       )}
+      <Column role="list" gap="sm">
+        {(isGrouped ? groupedEvents : events).map((event) => (
+          <AuditRow key={event.id} event={event} />
+        ))}
+      </Column>
     </>
   );
 }
@@ -38,15 +39,7 @@ export function AuditTrail({ applicationId }: { applicationId: string }): ReactN
   return (
     <Card title={t('audit.title')}>
       <QueryView query={query}>{(events) => <EventList events={events} />}</QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={t('common.loadMore')}
-          onPress={() => void query.fetchNextPage()}
-          isPending={query.isFetchingNextPage}
-          needsConnection
-        />
-      )}
+      <LoadMoreButton query={query} />
     </Card>
   );
 }

@@ -9,9 +9,7 @@ import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/choice';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useCommand } from '@/hooks/use-command';
 import { ApiRefusal, isRefusal, NetworkError } from '@/lib/api/errors';
 import { goBack } from '@/lib/navigation';
@@ -82,18 +80,12 @@ export function PhoneScreen(): ReactNode {
         autoComplete="tel"
         onSubmitEditing={() => void requestCode()}
       />
-      <Column gap="xs">
-        <Checkbox
-          label={t('auth.phone.ownName')}
-          isChecked={ownNumber.field.value}
-          onChange={ownNumber.field.onChange}
-        />
-        {ownNumber.fieldState.invalid && (
-          <Text variant="small" color="danger" role="alert">
-            {t('auth.phone.ownNameRequired')}
-          </Text>
-        )}
-      </Column>
+      <Checkbox
+        label={t('auth.phone.ownName')}
+        isChecked={ownNumber.field.value}
+        onChange={ownNumber.field.onChange}
+        error={ownNumber.fieldState.error && t('auth.phone.ownNameRequired')}
+      />
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Column, Divider } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { WrappingColumns } from '@/components/ui/wrapping-columns';
 import { useFormat } from '@/hooks/use-format';
-import { WrappingColumns } from './wrapping-columns';
 
 const MIN_SIDE_WIDTH = 280;
 

@@ -7,11 +7,11 @@ import { Column } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useBooks } from '@/hooks/use-books';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useServerTime } from '@/hooks/use-server-time';
-import { goBack } from '@/lib/navigation';
 import { ExportButton } from './export-button';
 import { JournalCard } from './journal-card';
 import { TrialBalanceCard } from './trial-balance-card';
@@ -44,6 +44,7 @@ function ClosingDateField({ onChange }: { onChange: (date: IsoDate) => void }): 
 export function BooksScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const onBack = useBackToMore();
   const [date, setDate] = useState<IsoDate>();
   const { trialBalance, journal } = useBooks(date);
   return (
@@ -51,7 +52,7 @@ export function BooksScreen(): ReactNode {
       header={{
         title: t('navigation.destinations.books'),
         subtitle: t('books.subtitle'),
-        onBack: isWide ? undefined : goBack,
+        onBack,
         actions: isWide && <ExportButton isOnDark initialName="journal" />,
       }}
       query={journal}

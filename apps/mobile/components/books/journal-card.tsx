@@ -30,5 +30,5 @@ export const JournalCard = memo(function JournalCard({
     </>
   );
   if (loanId === null) return <Card>{content}</Card>;
-  return <LinkCard onPress={() => router.push(`/staff/loans/${loanId}`)}>{content}</LinkCard>;
+  return <LinkCard onPress={() => router.navigate(`/staff/loans/${loanId}`)}>{content}</LinkCard>;
 });

@@ -1,12 +1,12 @@
 import type { Portfolio } from '@ponleu/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Column } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { colors, radii, spacing, tones } from '@/constants/theme';
+import { colors, tones } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
 function ShareMeter({
@@ -21,9 +21,7 @@ function ShareMeter({
   return (
     <>
       <DetailRow isTotal label={label} value={`${sharePct}%`} />
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${Number(sharePct)}%`, backgroundColor: color }]} />
-      </View>
+      <ProgressBar percent={Number(sharePct)} color={color} />
     </>
   );
 }
@@ -90,8 +88,3 @@ export function DecisionsCard({ decisions }: Pick<Portfolio, 'decisions'>): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: spacing.sm, borderRadius: radii.pill },
-});

@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { WrappingColumns } from '@/components/ui/wrapping-columns';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { usePortfolio } from '@/hooks/use-books';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { goBack } from '@/lib/navigation';
 import { CashFlowChart } from './cash-flow-chart';
 import { ExportButton } from './export-button';
 import { DecisionsCard, DueThisWeekCard, RiskCard } from './portfolio-cards';
-import { WrappingColumns } from './wrapping-columns';
 
 export function PortfolioScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   const isWide = useIsWide();
+  const onBack = useBackToMore();
   const query = usePortfolio();
   const portfolio = query.data;
   return (
@@ -22,7 +23,7 @@ export function PortfolioScreen(): ReactNode {
       isFullWidth
       title={t('navigation.destinations.portfolio')}
       subtitle={portfolio && formatDate(portfolio.today)}
-      onBack={isWide ? undefined : goBack}
+      onBack={onBack}
       actions={isWide && <ExportButton isOnDark initialName="loans" />}
       figures={
         portfolio && [

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useContacts } from '@/hooks/use-collections';
@@ -18,15 +18,7 @@ export function ContactLog({ loanId }: { loanId: string }): ReactNode {
           {contacts.map((contact) => (
             <ContactEntry key={contact.id} contact={contact} />
           ))}
-          {query.hasNextPage && (
-            <Button
-              variant="text"
-              label={t('common.loadMore')}
-              onPress={() => void query.fetchNextPage()}
-              isPending={query.isFetchingNextPage}
-              needsConnection
-            />
-          )}
+          <LoadMoreButton query={query} />
         </Column>
       )}
     </QueryView>

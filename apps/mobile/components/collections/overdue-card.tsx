@@ -2,15 +2,17 @@ import type { OverdueLoan } from '@ponleu/contract';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
+import { WrappingColumns } from '@/components/ui/wrapping-columns';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/store/session';
 import { ContactEntry } from './contact-entry';
 import { OverdueSummary } from './overdue-summary';
+
+const MIN_COLUMN_WIDTH = 320;
 
 export interface SheetSelection {
   sheet: 'call' | 'text' | 'log';
@@ -89,21 +91,17 @@ export const OverdueCard = memo(function OverdueCard({
 }: OverdueCardProps): ReactNode {
   return (
     <Card>
-      <Row wrap gap="md" align="flex-start">
-        <Column style={styles.column}>
-          <OverdueSummary loan={loan} />
-        </Column>
-        <Column gap="sm" style={styles.column}>
-          {loan.lastContact && <ContactEntry contact={loan.lastContact} />}
-          <BlockNotice loan={loan} />
-          <ContactActions loan={loan} onOpenSheet={onOpenSheet} />
-        </Column>
-      </Row>
+      <WrappingColumns
+        minColumnWidth={MIN_COLUMN_WIDTH}
+        left={<OverdueSummary loan={loan} />}
+        right={
+          <Column gap="sm">
+            {loan.lastContact && <ContactEntry contact={loan.lastContact} />}
+            <BlockNotice loan={loan} />
+            <ContactActions loan={loan} onOpenSheet={onOpenSheet} />
+          </Column>
+        }
+      />
     </Card>
   );
-});
-
-// The two columns stand side by side where both fit, and stack on a phone.
-const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: 320, maxWidth: '100%' },
 });

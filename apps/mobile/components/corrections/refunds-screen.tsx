@@ -6,17 +6,16 @@ import { LinkCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useOwedRefunds } from '@/hooks/use-corrections';
 import { useFormat } from '@/hooks/use-format';
-import { useIsWide } from '@/hooks/use-is-wide';
-import { goBack } from '@/lib/navigation';
 
 const RefundCard = memo(function RefundCard({ refund }: { refund: OwedRefund }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   const { loanId, paymentRef, settledOn } = refund;
   return (
-    <LinkCard onPress={() => router.push(`/staff/loans/${loanId}`)}>
+    <LinkCard onPress={() => router.navigate(`/staff/loans/${loanId}`)}>
       <Row wrap justify="space-between">
         <Text variant="strong">{refund.borrowerName}</Text>
         <Text variant="section">{formatAmount(refund.refundDue)}</Text>
@@ -37,14 +36,14 @@ const RefundCard = memo(function RefundCard({ refund }: { refund: OwedRefund }):
 
 export function RefundsScreen(): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const refunds = useOwedRefunds();
   return (
     <ListScreen
       header={{
         title: t('corrections.refunds.title'),
         subtitle: t('corrections.refunds.subtitle'),
-        onBack: isWide ? undefined : goBack,
+        onBack,
       }}
       query={refunds}
       getKey={(refund) => refund.loanId}

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuditTrail } from '@/components/audit/audit-trail';
-import { WrappingColumns } from '@/components/books/wrapping-columns';
 import { EntriesCard } from '@/components/loan/entries-card';
 import { LateFeesCard } from '@/components/loan/late-fees-card';
 import { LoanHero } from '@/components/loan/loan-hero';
@@ -13,11 +12,12 @@ import { Banner } from '@/components/ui/banner';
 import { DetailRow } from '@/components/ui/detail-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { WrappingColumns } from '@/components/ui/wrapping-columns';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { useFormat } from '@/hooks/use-format';
 import { useLoan } from '@/hooks/use-loans';
 import { goBack } from '@/lib/navigation';
-import { BorrowerCard } from './borrower-card';
+import { BorrowerContactCard } from './borrower-contact-card';
 import type { Correction } from './correction';
 import { CorrectionsCard, ReverseButton } from './correction-buttons';
 import { CorrectionSheet } from './correction-sheet';
@@ -64,7 +64,7 @@ function LoanDetails({ loan, onSelect }: LoanDetailsProps): ReactNode {
       }
       right={
         <>
-          {borrower && <BorrowerCard borrower={borrower} applicationId={applicationId} />}
+          {borrower && <BorrowerContactCard borrower={borrower} applicationId={applicationId} />}
           <LoanTermsCard loan={loan}>
             {bankTxnId !== null && (
               <DetailRow label={t('corrections.payoutBankTxnId')} value={bankTxnId} />

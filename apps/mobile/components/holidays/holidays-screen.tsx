@@ -5,12 +5,11 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListScreen } from '@/components/ui/paged-list';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { useFormat } from '@/hooks/use-format';
 import { useHolidays } from '@/hooks/use-holidays';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useServerTime } from '@/hooks/use-server-time';
-import { goBack } from '@/lib/navigation';
 import { HolidayRow, type HolidayAction } from './holiday-row';
 import { HolidaySheet } from './holiday-sheet';
 import { RemoveHolidaySheet } from './remove-holiday-sheet';
@@ -20,7 +19,7 @@ const VIEWS = ['upcoming', 'all'] as const;
 export function HolidaysScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const { today } = useServerTime();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
   const [action, setAction] = useState<HolidayAction | null>(null);
@@ -32,11 +31,7 @@ export function HolidaysScreen(): ReactNode {
   return (
     <>
       <ListScreen
-        header={{
-          title: t('holidays.title'),
-          subtitle: t('holidays.subtitle'),
-          onBack: isWide ? undefined : goBack,
-        }}
+        header={{ title: t('holidays.title'), subtitle: t('holidays.subtitle'), onBack }}
         query={query}
         getKey={({ date }) => date}
         renderItem={(holiday) => <HolidayRow holiday={holiday} onAction={setAction} />}

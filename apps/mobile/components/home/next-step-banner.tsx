@@ -33,7 +33,10 @@ export function NextStepBanner({ home }: { home: Home }): ReactNode {
           ? t('home.decisionDelayed')
           : t(`home.steps.${step.kind}.message`, { time: deadline && formatDateTime(deadline) })
       }
-      action={{ label: t(`home.steps.${step.kind}.action`), onPress: () => router.push(step.href) }}
+      action={{
+        label: t(`home.steps.${step.kind}.action`),
+        onPress: () => router.navigate(step.href),
+      }}
     />
   );
 }

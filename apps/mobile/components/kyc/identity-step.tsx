@@ -9,7 +9,6 @@ import { Checkbox } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useServerTime } from '@/hooks/use-server-time';
@@ -93,18 +92,12 @@ export function IdentityStep({ values, saveEdits, goToStep }: FormStepProps): Re
             control={control}
             name="phoneOwnDeclared"
             render={({ field }) => (
-              <Column gap="xs">
-                <Checkbox
-                  label={t('kyc.identity.ownPhone')}
-                  isChecked={field.value}
-                  onChange={field.onChange}
-                />
-                {!field.value && (
-                  <Text variant="small" color="danger" role="alert">
-                    {t('kyc.ineligible.reasons.ownsPhone')}
-                  </Text>
-                )}
-              </Column>
+              <Checkbox
+                label={t('kyc.identity.ownPhone')}
+                isChecked={field.value}
+                onChange={field.onChange}
+                error={field.value ? undefined : t('kyc.ineligible.reasons.ownsPhone')}
+              />
             )}
           />
         </Column>

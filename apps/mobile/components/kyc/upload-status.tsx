@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { colors, radii } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useKycDraft } from '@/hooks/use-kyc-draft';
 import { useSlotLabel } from '@/hooks/use-slot-label';
@@ -31,16 +30,14 @@ export function UploadProgress({ photo }: { photo: LocalPhoto }): ReactNode {
       <Text variant="small" color="navy">
         {t('kyc.upload.sending', { percent })}
       </Text>
-      <View
+      <ProgressBar
         role="progressbar"
         aria-label={getSlotLabel(photo.slot)}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+        percent={percent}
+      />
     </Column>
   );
 }
@@ -65,13 +62,3 @@ export function UploadFailure({ photo }: { photo: LocalPhoto }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  bar: { height: '100%', backgroundColor: colors.teal },
-});

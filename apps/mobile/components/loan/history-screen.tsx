@@ -15,7 +15,7 @@ function LoanCard({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   return (
-    <LinkCard onPress={() => router.push(`/loan/${loan.id}`)}>
+    <LinkCard onPress={() => router.navigate(`/loan/${loan.id}`)}>
       <Row wrap justify="space-between">
         <Text variant="section">{formatAmount(loan.principal)}</Text>
         <LoanStatusPill loan={loan} />

@@ -7,7 +7,7 @@ import { LoanStatusPill } from '@/components/ui/record-status';
 import { useFormat } from '@/hooks/use-format';
 import { LateFeesNote } from './late-fees-note';
 
-/** The balance and what comes next. `children` is the card's action. */
+/** The balance and what comes next. `children` are further rows or buttons. */
 export function LoanHero({ loan, children }: { loan: Loan; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();

@@ -42,7 +42,7 @@ export function LoanScreen({ loanId }: { loanId: string }): ReactNode {
                 variant="secondary"
                 icon="description"
                 label={t('loan.readAgreement')}
-                onPress={() => router.push(`/agreement/${loan.id}`)}
+                onPress={() => router.navigate(`/agreement/${loan.id}`)}
               />
             </LoanTermsCard>
           </>

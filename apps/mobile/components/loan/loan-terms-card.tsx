@@ -6,7 +6,7 @@ import { DetailRow } from '@/components/ui/detail-row';
 import { Divider } from '@/components/ui/layout';
 import { useFormat } from '@/hooks/use-format';
 
-/** The terms as they were signed. `children` is the card's action. */
+/** The terms as they were signed. `children` are further rows or buttons. */
 export function LoanTermsCard({ loan, children }: { loan: Loan; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDateTime } = useFormat();

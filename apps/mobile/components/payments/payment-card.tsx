@@ -16,7 +16,7 @@ export const PaymentCard = memo(function PaymentCard({
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   return (
-    <LinkCard onPress={() => router.push(`/staff/loans/${payment.loanId}`)}>
+    <LinkCard onPress={() => router.navigate(`/staff/loans/${payment.loanId}`)}>
       <Row wrap justify="space-between">
         <Text variant="strong">{payment.borrowerName}</Text>
         <Text variant="section" color={payment.reversedAt ? 'muted' : 'default'}>

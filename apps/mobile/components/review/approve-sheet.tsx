@@ -18,6 +18,7 @@ import { Column } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
 import { useApproveApplication } from '@/hooks/use-review';
+import { formatDollars } from '@/lib/application/format-dollars';
 import type { DecisionSheetProps } from './decision-sheet-props';
 
 function OfferCost({
@@ -42,13 +43,12 @@ function OfferCost({
 
 export function ApproveSheet({ review, onDone, onClose }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatFieldError } = useFormat();
+  const { formatFieldError } = useFormat();
   const command = useApproveApplication();
   const { id, fullName: name, amountUsd: requestedUsd, termMonths } = review.application;
   const [input, setInput] = useState(String(requestedUsd));
   const { data: amountUsd = 0, error } = wholeDollarsField.safeParse(input);
   const isAllowed = isAmountAllowed(amountUsd, requestedUsd);
-  const formatDollars = (dollars: number): string => formatAmount(String(dollars));
   const sendOffer = (): void =>
     command.sendRequest({ params: { id }, body: { amountUsd } }, () =>
       onDone(t('review.approved', { amount: formatDollars(amountUsd), name })),

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useReview } from '@/hooks/use-review';
 import type { ReviewOutcome } from '@/hooks/use-review-flow';
+import { formatDollars } from '@/lib/application/format-dollars';
 import { DecisionBar } from './decision-bar';
 import { ReviewAlerts } from './review-alerts';
 import { ReviewEvidence } from './review-evidence';
@@ -37,7 +38,7 @@ export const ReviewDetail = memo(function ReviewDetail({
   const figures = data && [
     {
       label: t('common.months', { count: data.application.termMonths }),
-      value: formatAmount(String(data.application.amountUsd)),
+      value: formatDollars(data.application.amountUsd),
     },
     { label: t('review.installment'), value: formatAmount(data.affordability.installment) },
     { label: t('review.incomeShare'), value: sharePct ? `${sharePct}%` : t('review.noIncome') },

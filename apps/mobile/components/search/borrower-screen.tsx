@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useFormat } from '@/hooks/use-format';
 import { useBorrowerOverview } from '@/hooks/use-search';
+import { formatDollars } from '@/lib/application/format-dollars';
 import { goBack } from '@/lib/navigation';
 import { ApplicationCard, LoanCard } from './record-cards';
 import { RecordSection } from './record-section';
@@ -50,7 +50,6 @@ function BorrowerRecords({ borrower }: { borrower: BorrowerOverview }): ReactNod
 
 export function BorrowerScreen({ borrowerId }: { borrowerId: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const query = useBorrowerOverview(borrowerId);
   const { data } = query;
   return (
@@ -63,7 +62,7 @@ export function BorrowerScreen({ borrowerId }: { borrowerId: string }): ReactNod
           { label: t('common.terms.phone'), value: formatPhone(data.phone) },
           {
             label: t('common.terms.creditLimit'),
-            value: formatAmount(String(data.creditLimitUsd)),
+            value: formatDollars(data.creditLimitUsd),
           },
         ]
       }

@@ -1,5 +1,4 @@
 import type { Loan, StaffApplication } from '@ponleu/contract';
-import { parseCents } from '@ponleu/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { LoanStatusPill, RecordStatus } from '@/components/ui/record-status';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { formatDollars } from '@/lib/application/format-dollars';
 
 export function LoanCard({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function LoanCard({ loan }: { loan: Loan }): ReactNode {
       {loan.nextDueDate !== null && (
         <Text variant="small">{t('search.balance', { amount: formatAmount(loan.balance) })}</Text>
       )}
-      {parseCents(loan.refundDue) > 0 && (
+      {loan.refundDue !== '0.00' && (
         <Text variant="small">
           {t('search.refundDue', { amount: formatAmount(loan.refundDue) })}
         </Text>
@@ -50,14 +50,14 @@ export function LoanCard({ loan }: { loan: Loan }): ReactNode {
 
 export function ApplicationCard({ application }: { application: StaffApplication }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDateTime } = useFormat();
+  const { formatDateTime } = useFormat();
   const { id, amountUsd, termMonths, status, submittedAt, declineReason } = application;
   return (
     <LinkCard onPress={() => router.navigate(`/staff/applications/${id}`)}>
       <Row wrap justify="space-between">
         <Text variant="strong">
           {t('search.amountAndTerm', {
-            amount: formatAmount(String(amountUsd)),
+            amount: formatDollars(amountUsd),
             months: termMonths,
           })}
         </Text>

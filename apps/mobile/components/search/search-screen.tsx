@@ -11,10 +11,9 @@ import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useFormat } from '@/hooks/use-format';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useBorrowerSearch } from '@/hooks/use-search';
-import { goBack } from '@/lib/navigation';
 import { BorrowerCard } from './borrower-card';
 
 const ResultRow = memo(function ResultRow({ result }: { result: SearchResult }): ReactNode {
@@ -37,13 +36,13 @@ const ResultRow = memo(function ResultRow({ result }: { result: SearchResult }):
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatFieldError } = useFormat();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const [input, setInput] = useState('');
   const { data: text = '', error } = searchTextField.safeParse(input);
   const query = useBorrowerSearch(text);
   return (
     <ScreenFrame>
-      <Header title={t('search.title')} onBack={isWide ? undefined : goBack} />
+      <Header title={t('search.title')} onBack={onBack} />
       <PageColumn style={styles.field}>
         <TextField
           label={t('search.label')}

@@ -8,9 +8,8 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useStatementImport } from '@/hooks/use-statements';
-import { goBack } from '@/lib/navigation';
 
 /** A text input lays out all of its text, so a longer statement is summarized instead. */
 const MAX_EDITABLE_LENGTH = 30_000;
@@ -23,13 +22,13 @@ interface PasteStepProps {
 
 export function PasteStep({ text, onChangeText, onPreviewed }: PasteStepProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const preview = useStatementImport({ commit: false });
   return (
     <Screen
       title={t('statements.title')}
       subtitle={t('statements.subtitle')}
-      onBack={isWide ? undefined : goBack}
+      onBack={onBack}
       footer={
         <Button
           label={t('statements.paste.preview')}

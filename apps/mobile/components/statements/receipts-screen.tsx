@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/paged-list';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useReceipts } from '@/hooks/use-receipts';
-import { goBack } from '@/lib/navigation';
 import { AssignReceiptSheet } from './assign-receipt-sheet';
 import { DismissReceiptSheet } from './dismiss-receipt-sheet';
 import { ReceiptCard, type ReceiptAction } from './receipt-card';
 
 export function ReceiptsScreen(): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const [status, setStatus] = useState<ReceiptStatus>('unmatched');
   // The sheets are outside the list, so that a refetch cannot unmount one that is open.
   const [action, setAction] = useState<ReceiptAction | null>(null);
@@ -39,7 +38,7 @@ export function ReceiptsScreen(): ReactNode {
         header={{
           title: t('statements.receipts.title'),
           subtitle: t('statements.receipts.subtitle'),
-          onBack: isWide ? undefined : goBack,
+          onBack,
         }}
         query={receipts}
         getKey={(receipt) => receipt.id}

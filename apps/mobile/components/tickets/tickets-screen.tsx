@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/ui/paged-list';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useBackToMore } from '@/hooks/use-back-to-more';
 import { useTickets } from '@/hooks/use-tickets';
-import { goBack } from '@/lib/navigation';
 import { CloseTicketSheet } from './close-ticket-sheet';
 import { ReplySheet } from './reply-sheet';
 import { StaffTicketCard } from './staff-ticket-card';
 
 export function TicketsScreen(): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const onBack = useBackToMore();
   const [status, setStatus] = useState<TicketStatus>('open');
   const tickets = useTickets(status);
   // The sheets are outside the list, so a refresh that removes a row does not discard typed text.
@@ -24,11 +23,7 @@ export function TicketsScreen(): ReactNode {
   return (
     <>
       <ListScreen
-        header={{
-          title: t('tickets.title'),
-          subtitle: t(`tickets.${status}.subtitle`),
-          onBack: isWide ? undefined : goBack,
-        }}
+        header={{ title: t('tickets.title'), subtitle: t(`tickets.${status}.subtitle`), onBack }}
         query={tickets}
         getKey={(ticket) => ticket.id}
         renderItem={(ticket) => (

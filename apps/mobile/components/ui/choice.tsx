@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
-import { controlStyles, Field, type FieldProps } from './field';
+import { controlStyles, Field, FieldError, type FieldProps } from './field';
 import { Icon } from './icon';
+import { Column } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -60,8 +61,13 @@ function Choice({
   );
 }
 
-export function Checkbox(props: ChoiceProps): ReactNode {
-  return <Choice {...props} role="checkbox" />;
+export function Checkbox({ error, ...props }: ChoiceProps & Pick<FieldProps, 'error'>): ReactNode {
+  return (
+    <Column gap="xs">
+      <Choice {...props} role="checkbox" />
+      <FieldError error={error} />
+    </Column>
+  );
 }
 
 interface RadioGroupProps<Value> extends FieldProps {

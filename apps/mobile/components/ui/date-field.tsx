@@ -21,7 +21,6 @@ interface DateFieldProps extends FieldProps {
   /** The years on offer, in this order. */
   firstYear: number;
   lastYear: number;
-  disabled?: boolean;
 }
 
 function createOption(value: number, label = String(value)): Option<string> {
@@ -39,7 +38,6 @@ export function DateField({
   onChange,
   firstYear,
   lastYear,
-  disabled,
   ...field
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +68,6 @@ export function DateField({
               value={parts[name]}
               onChange={(part) => changePart(name, part)}
               isInvalid={field.error !== undefined}
-              disabled={disabled}
             />
           </View>
         ))}

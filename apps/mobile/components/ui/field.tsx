@@ -10,6 +10,15 @@ export interface FieldProps {
   error?: string;
 }
 
+export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
+  if (error === undefined) return null;
+  return (
+    <Text variant="small" color="danger" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  );
+}
+
 /** The label, hint and error around one control. */
 export function Field({
   label,
@@ -21,11 +30,7 @@ export function Field({
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       {children}
-      {error !== undefined && (
-        <Text variant="small" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
       {hint !== undefined && (
         <Text variant="small" color="muted">
           {hint}

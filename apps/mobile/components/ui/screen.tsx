@@ -6,7 +6,7 @@ import { Header, type HeaderProps } from './header';
 import { PageColumn } from './page-column';
 import { ScreenFrame } from './screen-frame';
 
-export interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps {
   children: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;

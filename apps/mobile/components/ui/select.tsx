@@ -13,25 +13,16 @@ interface SelectProps {
   value: string;
   onChange: (value: string) => void;
   isInvalid?: boolean;
-  disabled?: boolean;
 }
 
 /** The platform's own picker: a dialog on Android, a wheel on iOS and a select in a browser. */
-export function Select({
-  label,
-  options,
-  value,
-  onChange,
-  isInvalid,
-  disabled,
-}: SelectProps): ReactNode {
+export function Select({ label, options, value, onChange, isInvalid }: SelectProps): ReactNode {
   const { fontFamily } = getTextStyle('body', options.map((option) => option.label).join(''));
   return (
     <View style={[controlStyles.box, styles.box, isInvalid && controlStyles.invalid]}>
       <Picker
         accessibilityLabel={label}
         prompt={label}
-        enabled={!disabled}
         selectedValue={value}
         onValueChange={(selected) => onChange(selected)}
         dropdownIconColor={colors.navy}
@@ -39,12 +30,7 @@ export function Select({
         itemStyle={[styles.wheelItem, { fontFamily }]}
       >
         {options.map((option) => (
-          <Picker.Item
-            key={option.value}
-            label={option.label}
-            value={option.value}
-            fontFamily={fontFamily}
-          />
+          <Picker.Item key={option.value} label={option.label} value={option.value} />
         ))}
       </Picker>
     </View>

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Row } from '@/components/ui/layout';
 
-export function BorrowerCard({
+export function BorrowerContactCard({
   borrower,
   applicationId,
 }: {
@@ -24,14 +24,14 @@ export function BorrowerCard({
           variant="secondary"
           icon="person"
           label={t('corrections.openBorrower')}
-          onPress={() => router.push(`/staff/borrowers/${borrower.id}`)}
+          onPress={() => router.navigate(`/staff/borrowers/${borrower.id}`)}
         />
         <Button
           fill
           variant="secondary"
           icon="fact-check"
           label={t('corrections.openApplication')}
-          onPress={() => router.push(`/staff/applications/${applicationId}`)}
+          onPress={() => router.navigate(`/staff/applications/${applicationId}`)}
         />
       </Row>
     </Card>

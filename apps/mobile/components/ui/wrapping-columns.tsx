@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from './layout';
 
 interface WrappingColumnsProps {
   left: ReactNode;
