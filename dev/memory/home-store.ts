@@ -1,5 +1,6 @@
 import { isUnsettled, sumBy } from '@ponleu/rules';
 import { applications } from '@ponleu/server/applications/tables';
+import type { AuthStore } from '@ponleu/server/auth/store';
 import { profiles } from '@ponleu/server/borrowers/tables';
 import { RECENT_MESSAGE_COUNT, type HomeStore } from '@ponleu/server/home/store';
 import { loanEntries, loans } from '@ponleu/server/loans/tables';
@@ -7,16 +8,20 @@ import { messages } from '@ponleu/server/messages/tables';
 import { paymentNotices } from '@ponleu/server/notices/tables';
 import type { MemoryTables } from './memory-tables';
 
-export function createHomeStore(tables: MemoryTables): HomeStore {
+export function createHomeStore(tables: MemoryTables, auth: AuthStore): HomeStore {
   return {
     // Rows are in insertion order, which is also their order in time.
-    async findHomeRecords(userId) {
-      const isOwn = (row: { userId: string }): boolean => row.userId === userId;
+    async findHomeRecords(sessionId) {
+      const user = await auth.findSessionUser(sessionId);
+      if (!user) return undefined;
+      const isOwn = (row: { userId: string }): boolean => row.userId === user.id;
       const ownLoans = tables.selectRows(loans, isOwn);
       const ownMessages = tables.selectRows(messages, isOwn);
       const loan = ownLoans.find(({ status }) => isUnsettled(status));
       const isOnLoan = ({ loanId }: { loanId: string }): boolean => loanId === loan?.id;
       return {
+        id: user.id,
+        role: user.role,
         profile: tables.findRow(profiles, isOwn) ?? null,
         settledOnTimeCount: ownLoans.filter(({ isSettledOnTime }) => isSettledOnTime).length,
         refundDueCents: sumBy(ownLoans, ({ refundDueCents }) => refundDueCents),

@@ -22,16 +22,17 @@ import { createUserStore } from './user-store';
 import type { MemoryTables } from './memory-tables';
 
 export function createMemoryStores(tables: MemoryTables): Stores {
+  const auth = createAuthStore(tables);
   return {
     applications: createApplicationStore(tables),
     audit: createAuditStore(tables),
-    auth: createAuthStore(tables),
+    auth,
     books: createBookStore(tables),
     borrowers: createBorrowerStore(tables),
     collections: createCollectionStore(tables),
     documents: createDocumentStore(tables),
     holidays: createHolidayStore(tables),
-    home: createHomeStore(tables),
+    home: createHomeStore(tables, auth),
     loans: createLoanStore(tables),
     messages: createMessageStore(tables),
     notices: createNoticeStore(tables),

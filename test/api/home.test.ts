@@ -73,6 +73,15 @@ describe('GET /loans/current', () => {
     const homes = await Promise.all(requests.map(({ borrower }) => getHome(borrower)));
     expect(homes.map(({ loan }) => loan.id)).toEqual(requests.map(({ loan }) => loan.id));
   });
+
+  test('refuses only the signed-out one of two simultaneous borrowers', async ({ server }) => {
+    const [signedOut, signedIn] = [await server.createBorrower(), await server.createBorrower()];
+    await signedOut.callRoute('signOut', {});
+    const responses = await Promise.all(
+      [signedOut, signedIn].map((borrower) => borrower.sendRequest('getHome', {})),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([401, 200]);
+  });
 });
 
 describe('loan history', () => {

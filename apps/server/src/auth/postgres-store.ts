@@ -7,14 +7,19 @@ import { users } from '../users/tables';
 import type { AuthStore } from './store';
 import { authenticators, phoneChallenges, rateCounters, refreshTokens, sessions } from './tables';
 
+/** Joins a session to its user, unless that user is disabled or deleted. */
+export const isSessionUser = and(
+  eq(users.id, sessions.userId),
+  isNull(users.disabledAt),
+  isNull(users.deletedAt),
+);
+
 export function createAuthStore(connection: Connection): AuthStore {
   const selectSessionUsers = connection
     .select({ sessionId: sessions.id, id: users.id, role: users.role })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(matchAny(sessions.id, 'sessionIds'), isNull(users.disabledAt), isNull(users.deletedAt)),
-    )
+    .innerJoin(users, isSessionUser)
+    .where(matchAny(sessions.id, 'sessionIds'))
     .prepare('select_session_users');
   return {
     async lockChallenge(initial) {

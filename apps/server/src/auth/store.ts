@@ -7,6 +7,13 @@ import type {
   SessionRecord,
 } from './tables';
 
+export type SessionUser = Pick<UserRecord, 'id' | 'role'>;
+
+/** Gives undefined when the session has ended, or its user is disabled or deleted. */
+export type SessionLookup<User extends SessionUser> = (
+  sessionId: string,
+) => Promise<User | undefined>;
+
 export interface AuthStore {
   /** Locks the number's row and sets its `expiresAt`, or inserts `initial` if it has none. */
   lockChallenge(initial: ChallengeRecord): Promise<ChallengeRecord>;
@@ -14,8 +21,7 @@ export interface AuthStore {
   /** Adds `count` to the counter with this key, and returns the sum. */
   addToCounter(counter: CounterRecord): Promise<number>;
 
-  /** Undefined when the session has ended, or its user is disabled or deleted. */
-  findSessionUser(sessionId: string): Promise<Pick<UserRecord, 'id' | 'role'> | undefined>;
+  findSessionUser: SessionLookup<SessionUser>;
   lockSession(id: string): Promise<SessionRecord | undefined>;
   insertSession(session: SessionRecord): Promise<void>;
   updateSession(id: string, patch: Partial<SessionRecord>): Promise<void>;

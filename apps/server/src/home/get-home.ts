@@ -13,6 +13,7 @@ import { presentMessageSummary } from '../messages/present-message';
 import { presentNotice } from '../notices/present-notice';
 import type { UserContext } from '../platform/context';
 import { requireFound } from '../platform/refusal';
+import type { HomeRecords } from './store';
 
 async function loadApplication({ stores, now }: UserContext, id: string): Promise<Application> {
   const [record, holidays] = await Promise.all([
@@ -28,9 +29,8 @@ async function hasAllPhotos({ stores, actor, today }: UserContext): Promise<bool
   );
 }
 
-export async function getHome(context: UserContext): Promise<Home> {
-  const { stores, services, actor, now, today, language } = context;
-  const records = await stores.home.findHomeRecords(actor.id);
+export async function getHome(context: UserContext, records: HomeRecords): Promise<Home> {
+  const { services, now, today, language } = context;
   const { profile, current } = records;
   const lastApplication = records.lastApplication && {
     id: records.lastApplication.id,

@@ -1,15 +1,19 @@
 import type { MessageKind } from '@ponleu/contract';
 import { eq, sql } from 'drizzle-orm';
 import { applications } from '../applications/tables';
+import { isSessionUser } from '../auth/postgres-store';
+import { sessions } from '../auth/tables';
 import { profiles } from '../borrowers/tables';
 import { loanEntries, loans } from '../loans/tables';
 import { messages } from '../messages/tables';
 import { paymentNotices } from '../notices/tables';
 import { batchCalls } from '../platform/batch-calls';
 import { createJsonRowCodec } from '../platform/database/json-row';
-import type { Connection } from '../platform/database/sql';
+import { matchAny, type Connection } from '../platform/database/sql';
+import { users } from '../users/tables';
 import { RECENT_MESSAGE_COUNT, type HomeRecords, type HomeStore } from './store';
 
+const userCodec = createJsonRowCodec(users, ['id', 'role']);
 const profileCodec = createJsonRowCodec(profiles, ['fullName', 'kycStatus']);
 const loanCodec = createJsonRowCodec(loans);
 const entryCodec = createJsonRowCodec(loanEntries);
@@ -19,6 +23,7 @@ const messageCodec = createJsonRowCodec(messages, ['id', 'createdAt', 'readAt'])
 
 type JsonRow = unknown[];
 type HomeJson = [
+  user: JsonRow,
   profile: JsonRow | null,
   totals: [settledOnTimeCount: number, refundDueCents: number | null],
   current: [loan: JsonRow, entries: JsonRow[], notice: JsonRow | null] | null,
@@ -28,25 +33,27 @@ type HomeJson = [
 ];
 
 const HOME_JSON = sql<HomeJson>`json_build_array(
-  (select ${profileCodec.expression} from ${profiles} where ${profiles.userId} = borrower.id),
+  ${userCodec.expression},
+  (select ${profileCodec.expression} from ${profiles} where ${profiles.userId} = ${users.id}),
   (select json_build_array(count(*) filter (where ${loans.isSettledOnTime}), sum(${loans.refundDueCents}))
-    from ${loans} where ${loans.userId} = borrower.id),
+    from ${loans} where ${loans.userId} = ${users.id}),
   (select json_build_array(
       ${loanCodec.expression},
       array(select ${entryCodec.expression} from ${loanEntries} where ${eq(loanEntries.loanId, loans.id)}),
       (select ${noticeCodec.expression} from ${paymentNotices} where ${eq(paymentNotices.loanId, loans.id)}))
     from ${loans}
-    where ${loans.userId} = borrower.id and ${loans.settledOn} is null and ${loans.cancelledAt} is null
+    where ${loans.userId} = ${users.id} and ${loans.settledOn} is null and ${loans.cancelledAt} is null
     order by ${loans.signedAt}, ${loans.id} limit 1),
-  (select ${applicationCodec.expression} from ${applications} where ${applications.userId} = borrower.id
+  (select ${applicationCodec.expression} from ${applications} where ${applications.userId} = ${users.id}
     order by ${applications.submittedAt} desc, ${applications.id} desc limit 1),
-  (select count(*) from ${messages} where ${messages.userId} = borrower.id and ${messages.readAt} is null),
+  (select count(*) from ${messages} where ${messages.userId} = ${users.id} and ${messages.readAt} is null),
   array(select json_build_array(${messages.content} -> 'kind', ${messageCodec.expression})
-    from ${messages} where ${messages.userId} = borrower.id
+    from ${messages} where ${messages.userId} = ${users.id}
     order by ${messages.createdAt} desc, ${messages.id} desc limit ${sql.raw(String(RECENT_MESSAGE_COUNT))})
 )`;
 
 function decodeHome([
+  user,
   profile,
   totals,
   current,
@@ -54,9 +61,12 @@ function decodeHome([
   unreadCount,
   recentMessages,
 ]: HomeJson): HomeRecords {
+  const { id, role } = userCodec.decodeRow(user);
   const [settledOnTimeCount, refundDueCents] = totals;
   const [loan, entries = [], notice] = current ?? [];
   return {
+    id,
+    role,
     profile: profile && profileCodec.decodeRow(profile),
     settledOnTimeCount,
     refundDueCents: refundDueCents ?? 0,
@@ -75,16 +85,18 @@ function decodeHome([
 
 export function createHomeStore(connection: Connection): HomeStore {
   const selectHomes = connection
-    .select({ home: HOME_JSON })
-    // As in matchAny, the subselect lets PostgreSQL reuse one plan.
-    .from(
-      sql`unnest((select ${sql.placeholder('userIds')}::uuid[])) with ordinality as borrower(id, index)`,
-    )
-    .orderBy(sql`borrower.index`)
+    .select({ sessionId: sessions.id, home: HOME_JSON })
+    .from(sessions)
+    .innerJoin(users, isSessionUser)
+    .where(matchAny(sessions.id, 'sessionIds'))
     .prepare('select_homes');
   return {
-    findHomeRecords: batchCalls(async (userIds) =>
-      (await selectHomes.execute({ userIds })).map(({ home }) => decodeHome(home)),
-    ),
+    findHomeRecords: batchCalls(async (sessionIds) => {
+      const rows = await selectHomes.execute({ sessionIds });
+      return sessionIds.map((sessionId) => {
+        const home = rows.find((row) => row.sessionId === sessionId)?.home;
+        return home && decodeHome(home);
+      });
+    }),
   };
 }

@@ -1,4 +1,5 @@
 import type { ApplicationRecord } from '../applications/tables';
+import type { SessionLookup, SessionUser } from '../auth/store';
 import type { ProfileRecord } from '../borrowers/tables';
 import type { EntryRecord, LoanRecord } from '../loans/tables';
 import type { MessageHeader } from '../messages/tables';
@@ -6,7 +7,7 @@ import type { NoticeRecord } from '../notices/tables';
 
 export const RECENT_MESSAGE_COUNT = 2;
 
-export interface HomeRecords {
+export interface HomeRecords extends SessionUser {
   profile: Pick<ProfileRecord, 'fullName' | 'kycStatus'> | null;
   settledOnTimeCount: number;
   refundDueCents: number;
@@ -19,6 +20,6 @@ export interface HomeRecords {
 }
 
 export interface HomeStore {
-  /** One round trip: Home is by far the most frequent request. */
-  findHomeRecords(userId: string): Promise<HomeRecords>;
+  /** One round trip, the session check included: Home is by far the most frequent request. */
+  findHomeRecords: SessionLookup<HomeRecords>;
 }

@@ -63,7 +63,13 @@ export const loans = pgTable(
     isSettledOnTime: boolean('is_settled_on_time').notNull(),
   },
   (table) => [
-    index().on(table.userId),
+    // The columns after userId let Home skip the rows of settled loans.
+    index('loans_borrower_index').on(
+      table.userId,
+      table.settledOn,
+      table.isSettledOnTime,
+      table.refundDueCents,
+    ),
     index().on(table.nextChangeOn).where(isNotNull(table.nextChangeOn)),
     index().on(table.nextDueDate, table.id).where(isNotNull(table.nextDueDate)),
     index('loans_awaiting_index')

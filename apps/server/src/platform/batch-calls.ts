@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 
 /** Small enough that, under load, the database works on one batch while Node works on another. */
-const MAX_BATCH_SIZE = 16;
+const DEFAULT_MAX_BATCH_SIZE = 8;
 
 /** Bounds the wait behind a batch that is blocked, for example on a lock. */
 const MAX_WAIT_MS = 5;
@@ -12,6 +12,7 @@ const MAX_WAIT_MS = 5;
  */
 export function batchCalls<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<(Result | Error)[]>,
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
 ): (input: Input) => Promise<Result> {
   let runningCount = 0;
   let waiting: { dispatch: () => void; timer: NodeJS.Timeout } | null = null;
@@ -42,7 +43,7 @@ export function batchCalls<Input, Result>(
 
   const loader = new DataLoader(runCountedBatch, {
     cache: false,
-    maxBatchSize: MAX_BATCH_SIZE,
+    maxBatchSize,
     batchScheduleFn: scheduleBatch,
   });
   return (input) => loader.load(input);

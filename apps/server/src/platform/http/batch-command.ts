@@ -17,6 +17,9 @@ import {
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 
+/** Larger than a batch of reads, because its calls share a dozen statements and a commit. */
+const MAX_BATCH_SIZE = 16;
+
 export interface BatchCall<Input> {
   actor: Actor;
   input: Input;
@@ -61,7 +64,7 @@ export function createBatchCommand<Input, Reply>(
     }
   }
 
-  const queueCall = batchCalls(runBatch);
+  const queueCall = batchCalls(runBatch, MAX_BATCH_SIZE);
   return (context, input, request) => {
     const idempotent = readIdempotentRequest(context, request);
     return replayOnFailure(context, idempotent, () =>

@@ -18,6 +18,7 @@ import type {
 import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { authenticateRequest } from '../../auth/authenticate-request';
+import type { SessionLookup, SessionUser } from '../../auth/store';
 import {
   createContext,
   runInTransaction,
@@ -40,6 +41,9 @@ declare module 'fastify' {
   }
 }
 
+type SignedInRouteName = {
+  [Name in RouteName]: Routes[Name]['access'] extends 'public' ? never : Name;
+}[RouteName];
 type RouteContext<Name extends RouteName> = Routes[Name]['access'] extends 'public'
   ? Context
   : UserContext;
@@ -90,6 +94,7 @@ export class Router {
   ): void {
     const route: RouteDefinition = routes[name];
     const { access } = route;
+    const { findSessionUser } = this.services.database.stores.auth;
     this.app.route({
       ...options,
       method: route.method,
@@ -98,8 +103,7 @@ export class Router {
       // Access is checked before the body is read.
       onRequest: async (request) => {
         if (access === 'public') return;
-        request.actor = await authenticateRequest(this.services, request.headers.authorization);
-        checkAccess(request.actor, access);
+        await this.authorizeRequest(request, access, findSessionUser);
       },
       preValidation: (request, _reply, done) => {
         if (route.body) request.body ??= {};
@@ -136,8 +140,35 @@ export class Router {
     });
   }
 
+  /** Registers a route without input, whose records come in the same statement as the session. */
+  addSessionRead<Name extends SignedInRouteName, Records extends SessionUser>(
+    name: Name,
+    findRecords: SessionLookup<Records>,
+    handler: (context: UserContext, records: Records) => Promise<RouteReply<Name>>,
+  ): void {
+    const route = routes[name];
+    this.app.get(route.path, { schema: buildSchema(name, route) }, async (request) => {
+      const records = await this.authorizeRequest(request, route.access, findRecords);
+      const context = createContext(this.services, request.actor, getRequestLanguage(request));
+      return handler(context as UserContext, records);
+    });
+  }
+
   /** Gives `register` a Fastify scope of its own, for routes that need their own body parser. */
   addScope(register: (router: Router) => Promise<void> | void): void {
     this.app.register(async (scope) => register(new Router(scope, this.services)));
+  }
+
+  /** Sets request.actor, and throws a Refusal unless `access` admits that user. */
+  private async authorizeRequest<User extends SessionUser>(
+    request: FastifyRequest,
+    access: Exclude<Access, 'public'>,
+    findUser: SessionLookup<User>,
+  ): Promise<User> {
+    const { authorization } = request.headers;
+    const { actor, user } = await authenticateRequest(this.services, findUser, authorization);
+    request.actor = actor;
+    checkAccess(actor, access);
+    return user;
   }
 }
