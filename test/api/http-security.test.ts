@@ -74,6 +74,11 @@ test('another origin is not allowed', async ({ server }) => {
   expect(headers).not.toHaveProperty('access-control-allow-origin');
 });
 
+test('a request without an Origin gets no CORS header', async ({ server }) => {
+  const { headers } = await (await buildPeer(server)).inject('/health');
+  expect(Object.keys(headers).filter((name) => name.startsWith('access-control-'))).toEqual([]);
+});
+
 test('the request limit applies before authentication, and a browser can read its refusal', async ({
   server,
 }) => {

@@ -28,7 +28,8 @@ export async function registerReplyHeaders(
     done();
   });
   await app.register(cors, {
-    origin: allowedOrigins,
+    // Phones send no Origin, and so get no CORS headers.
+    origin: (origin, callback) => callback(null, origin !== undefined && allowedOrigins),
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     allowedHeaders: ['authorization', 'accept-language', 'content-type', 'idempotency-key'],
     exposedHeaders: 'retry-after, content-disposition, x-server-time',
