@@ -8,6 +8,8 @@ import type { Connection } from './sql';
 
 const MAX_TRANSACTION_ATTEMPTS = 5;
 const CONNECT_TIMEOUT_MS = 5_000;
+/** A new connection must authenticate, and parse and plan each prepared statement again. */
+const IDLE_TIMEOUT_MS = 300_000;
 /** Far above the slowest report. It frees a connection whose server has stopped answering. */
 const QUERY_TIMEOUT_MS = 120_000;
 
@@ -47,6 +49,7 @@ export function createPostgresDatabase({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
