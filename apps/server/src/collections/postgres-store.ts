@@ -1,11 +1,33 @@
-import { and, desc, eq, gte, inArray, lt, lte } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 import { loans } from '../loans/tables';
 import { buildKeyset } from '../platform/database/keyset';
-import type { Connection } from '../platform/database/sql';
+import { matchAny, type Connection } from '../platform/database/sql';
 import type { CollectionStore } from './store';
 import { contactLogs } from './tables';
 
 export function createCollectionStore(connection: Connection): CollectionStore {
+  const selectContactsSince = connection
+    .select()
+    .from(contactLogs)
+    .where(
+      and(
+        matchAny(contactLogs.borrowerId, 'borrowerIds'),
+        gte(contactLogs.at, sql.placeholder('since')),
+      ),
+    )
+    .prepare('select_contacts_since');
+  const lastContactId = connection
+    .select({ id: contactLogs.id })
+    .from(contactLogs)
+    .where(eq(contactLogs.loanId, loans.id))
+    .orderBy(desc(contactLogs.at), desc(contactLogs.id))
+    .limit(1);
+  const selectLastContacts = connection
+    .select(getTableColumns(contactLogs))
+    .from(loans)
+    .innerJoin(contactLogs, eq(contactLogs.id, lastContactId))
+    .where(matchAny(loans.id, 'loanIds'))
+    .prepare('select_last_contacts');
   return {
     listOverdueLoans(today, page) {
       const keyset = buildKeyset(page, 'asc', loans.nextDueDate, loans.id);
@@ -18,26 +40,8 @@ export function createCollectionStore(connection: Connection): CollectionStore {
         .orderBy(...keyset.orderBy)
         .limit(page.limit);
     },
-    findContactsSince: (borrowerIds, since) =>
-      connection
-        .select()
-        .from(contactLogs)
-        .where(and(inArray(contactLogs.borrowerId, borrowerIds), gte(contactLogs.at, since))),
-    async findLastContacts(loanIds) {
-      const lastContact = connection
-        .select()
-        .from(contactLogs)
-        .where(eq(contactLogs.loanId, loans.id))
-        .orderBy(desc(contactLogs.at), desc(contactLogs.id))
-        .limit(1)
-        .as('contact');
-      const rows = await connection
-        .select()
-        .from(loans)
-        .crossJoinLateral(lastContact)
-        .where(inArray(loans.id, loanIds));
-      return rows.map(({ contact }) => contact);
-    },
+    findContactsSince: (borrowerIds, since) => selectContactsSince.execute({ borrowerIds, since }),
+    findLastContacts: (loanIds) => selectLastContacts.execute({ loanIds }),
     listContacts(loanId, page) {
       const keyset = buildKeyset(page, 'desc', contactLogs.at, contactLogs.id);
       return connection

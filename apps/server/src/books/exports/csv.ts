@@ -16,7 +16,8 @@ const CSV_OPTIONS: Options = {
   quoted_match: /[;\t\r\n]/,
   cast: {
     number: (cents) => formatDecimal(cents),
-    date: (instant) => getCambodiaTime(instant).format('YYYY-MM-DD HH:mm:ss'),
+    // YYYY-MM-DD HH:mm:ss. Dayjs's format() takes a tenth of an export's time.
+    date: (instant) => getCambodiaTime(instant).toISOString().slice(0, 19).replace('T', ' '),
   },
 };
 

@@ -32,9 +32,15 @@ export function verifyBooks(
     for await (const loans of readBatches(getLoanId, (batch) => stores.books.listAllLoans(batch))) {
       const storedLoans = await loadStoredLoans(stores, loans);
       summary.loanCount += loans.length;
-      reportDifferences(storedLoans.flatMap(compareFigures));
-      reportDifferences(await journal.compareLoans(storedLoans));
-      reportDifferences(await bank.compareLoans(storedLoans));
+      const [journalDifferences, bankDifferences] = await Promise.all([
+        journal.compareLoans(storedLoans),
+        bank.compareLoans(storedLoans),
+      ]);
+      reportDifferences([
+        ...storedLoans.flatMap(compareFigures),
+        ...journalDifferences,
+        ...bankDifferences,
+      ]);
     }
     reportDifferences(await journal.compareRemainder());
     for await (const differences of bank.compareRemainder()) reportDifferences(differences);
