@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, min, notExists, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, min, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { buildKeyset } from '../platform/database/keyset';
 import { prepareBulkInsert, prepareBulkUpdate, type Connection } from '../platform/database/sql';
@@ -43,20 +43,21 @@ export function createMessageStore(connection: Connection): MessageStore {
       await connection.execute(sql`select pg_advisory_xact_lock(hashtext('sms_outbox'))`);
       const isDue = lte(messages.smsDueAt, now);
       const others = alias(messages, 'others');
-      const deferred = connection
-        .select({ id: others.id })
+      // PostgreSQL plans NOT EXISTS and IN as joins here, which scan every message for each batch.
+      const isUserReady = connection
+        .select({ isReady: sql`count(*) = 0` })
         .from(others)
         .where(and(eq(others.userId, messages.userId), gt(others.smsRetryAt, now)));
       const userIds = connection
         .select({ userId: messages.userId })
         .from(messages)
-        .where(and(isDue, notExists(deferred)))
+        .where(and(isDue, isUserReady))
         .orderBy(messages.smsDueAt)
         .limit(limit);
       return connection
         .select()
         .from(messages)
-        .where(and(isDue, inArray(messages.userId, userIds)));
+        .where(and(isDue, sql`${messages.userId} = any(array${userIds})`));
     },
     updateSmsStates: prepareBulkUpdate(connection, messages, {
       statementName: 'update_sms_states',
