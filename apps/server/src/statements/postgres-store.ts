@@ -1,11 +1,17 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { applications } from '../applications/tables';
 import { bankTransactions, loans } from '../loans/tables';
 import { buildKeyset } from '../platform/database/keyset';
-import type { Connection } from '../platform/database/sql';
+import { matchAny, type Connection } from '../platform/database/sql';
 import type { StatementStore } from './store';
 
 export function createStatementStore(connection: Connection): StatementStore {
+  const selectAccountLoans = connection
+    .select({ accountNo: applications.abaAccountNo, loan: loans })
+    .from(applications)
+    .innerJoin(loans, eq(loans.applicationId, applications.id))
+    .where(matchAny(applications.abaAccountNo, 'accountNumbers'))
+    .prepare('select_account_loans');
   return {
     async lockImports() {
       await connection.execute(sql`select pg_advisory_xact_lock(hashtext('statement_import'))`);
@@ -27,11 +33,6 @@ export function createStatementStore(connection: Connection): StatementStore {
         .set({ statement })
         .where(eq(bankTransactions.key, key));
     },
-    findAccountLoans: (accountNumbers) =>
-      connection
-        .select({ accountNo: applications.abaAccountNo, loan: loans })
-        .from(applications)
-        .innerJoin(loans, eq(loans.applicationId, applications.id))
-        .where(inArray(applications.abaAccountNo, accountNumbers)),
+    findAccountLoans: (accountNumbers) => selectAccountLoans.execute({ accountNumbers }),
   };
 }

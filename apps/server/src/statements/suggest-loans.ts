@@ -1,6 +1,7 @@
 import type { LoanSuggestion } from '@ponleu/contract';
 import { formatDecimal, isUnsettled } from '@ponleu/rules';
 import { loadSnapshots, type LoanSnapshot } from '../loans/snapshot';
+import type { LoanRecord } from '../loans/tables';
 import type { Context } from '../platform/context';
 import { findPaymentRefs, findSimilarPaymentRefs } from './references';
 import type { TransferDetails } from './statement-details';
@@ -10,12 +11,16 @@ const MAX_SUGGESTIONS = 3;
 type Evidence = LoanSuggestion['evidence'][number];
 
 /** A sender's unsettled loans, or else their newest one, which they may have paid twice. */
-function selectSenderLoans(snapshots: LoanSnapshot[]): LoanSnapshot[] {
-  const unsettled = snapshots.filter(({ state }) => isUnsettled(state.status));
+function selectSenderLoans(loans: LoanRecord[]): LoanRecord[] {
+  const unsettled = loans.filter(({ status }) => isUnsettled(status));
   if (unsettled.length > 0) return unsettled;
-  return snapshots
-    .toSorted((left, right) => right.loan.signedAt.getTime() - left.loan.signedAt.getTime())
+  return loans
+    .toSorted((left, right) => right.signedAt.getTime() - left.signedAt.getTime())
     .slice(0, 1);
+}
+
+function isDisbursed(loan: LoanRecord): boolean {
+  return loan.disbursedAt !== null;
 }
 
 /** Merges the candidates by loan. More evidence ranks first, and then the order of `candidates`. */
@@ -52,22 +57,26 @@ export async function suggestLoans(
     }),
     stores.statements.findAccountLoans(lookups.flatMap((lookup) => lookup.senderAccountNo ?? [])),
   ]);
-  const disbursedLoans = [...referencedLoans, ...accountLoans.map(({ loan }) => loan)].filter(
-    (loan) => loan.disbursedAt !== null,
+  const senderLoans = lookups.map(({ senderAccountNo }) =>
+    selectSenderLoans(
+      accountLoans
+        .filter(({ accountNo }) => accountNo === senderAccountNo)
+        .map(({ loan }) => loan)
+        .filter(isDisbursed),
+    ),
   );
-  const snapshots = await loadSnapshots(context, disbursedLoans);
+  const candidates = [...referencedLoans.filter(isDisbursed), ...new Set(senderLoans.flat())];
+  const snapshots = await loadSnapshots(context, candidates);
   const snapshotsByRef = new Map(snapshots.map((snapshot) => [snapshot.loan.paymentRef, snapshot]));
   const getSnapshots = (paymentRefs: string[]): LoanSnapshot[] =>
     paymentRefs.flatMap((paymentRef) => snapshotsByRef.get(paymentRef) ?? []);
 
-  return lookups.map(({ exactRefs, similarRefs, senderAccountNo }) => {
-    const senderRefs = accountLoans
-      .filter(({ accountNo }) => accountNo === senderAccountNo)
-      .map(({ loan }) => loan.paymentRef);
+  return lookups.map(({ exactRefs, similarRefs }, index) => {
+    const senderRefs = senderLoans[index]?.map(({ paymentRef }) => paymentRef) ?? [];
     return rankSuggestions([
       ['reference', getSnapshots(exactRefs)],
       ['similar_reference', getSnapshots(similarRefs)],
-      ['sender_account', selectSenderLoans(getSnapshots(senderRefs))],
+      ['sender_account', getSnapshots(senderRefs)],
     ]);
   });
 }
