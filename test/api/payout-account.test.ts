@@ -133,13 +133,12 @@ describe('with an overpaid earlier loan and a receipt from the account', () => {
       const { loan } = await server.createActiveLoan({ borrower });
       await server.recordPayment(loan, '60.00');
       await commitStatement(officer, [{ sender: 'SAMPLE DARA (000 654 321)' }]);
-      server.advanceDays(1);
       await provide(loan);
     },
     loan: async ({ server, borrower, earlierLoan: _earlierLoan }, provide) =>
       provide((await server.createSignedLoan({ borrower })).loan),
     /** Calls every GET route of an officer on each of the borrower's records. */
-    listRevealingRoutes: async ({ server, officer, borrower, earlierLoan, loan }, provide) => {
+    listRevealingRoutes: async ({ officer, borrower, earlierLoan, loan }, provide) => {
       const loans = [earlierLoan, loan];
       const { items: documents } = await borrower.callRoute('listDocuments', {});
       const paramsByPrefix: Record<string, object[]> = {
@@ -150,7 +149,7 @@ describe('with an overpaid earlier loan and a receipt from the account', () => {
         loans,
         'payment-refs': loans,
       };
-      const query = { text: borrower.phone, from: server.getToday() };
+      const query = { text: borrower.phone };
 
       await provide(async () => {
         const names = new Set<string>();
@@ -189,6 +188,7 @@ describe('with an overpaid earlier loan and a receipt from the account', () => {
     await claimPayout(officer, loan);
 
     expect(await listRevealingRoutes()).toEqual([
+      'downloadExport',
       'getApplication',
       'getDocumentFile',
       'getLoanAgreement',

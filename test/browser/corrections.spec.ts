@@ -19,6 +19,21 @@ async function submitReason(page: Page, reason: string, language: Language = 'en
 for (const language of LANGUAGES) {
   const t = loadTranslator(language);
 
+  test(`the refund sheet hides an unclaimed payout's account (${language})`, async ({
+    page,
+    server,
+  }) => {
+    const { borrower, loan } = await server.createActiveLoan();
+    await server.recordPayment(loan, '60.00');
+    await server.createSignedLoan({ borrower });
+    await openLoan(page, server, loan, language);
+
+    await page.getByRole('button', { name: t('corrections.kinds.refund.title') }).click();
+
+    await expect(page.getByRole('dialog')).toContainText(t('review.accountHidden'));
+    await checkScreen(page, `refund-hidden-${language}`);
+  });
+
   test(`an officer records an owed refund (${language})`, async ({ page, server }) => {
     const profile = { fullName: 'SAMPLE CHANTHOU', abaAccountNo: '000246810' };
     const { loan } = await server.createActiveLoan({ profile });

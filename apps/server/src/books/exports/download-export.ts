@@ -3,25 +3,42 @@ import type { FastifyReply } from 'fastify';
 import type { Readable } from 'node:stream';
 import { recordAudit } from '../../audit/record-audit';
 import { refreshDueLoans } from '../../loans/refresh-due-loans';
-import { runInTransaction, type Context } from '../../platform/context';
+import { findHiddenAccounts, maskAccountNo } from '../../payouts/hidden-accounts';
+import { runInTransaction, type UserContext } from '../../platform/context';
 import { readBatches } from '../read-batches';
 import {
   getJournalPageKey,
   getLoanId,
   getRecordedPageKey,
-  type BookStore,
+  type LoanExportRow,
   type TimeRange,
 } from '../store';
 import { getTimeRange } from '../time-range';
 import { JOURNAL_COLUMNS, LOAN_COLUMNS, PAYMENT_COLUMNS } from './columns';
 import { createCsvStream } from './csv';
 
-function createExportStream(store: BookStore, name: ExportName, range: TimeRange): Readable {
+async function hideAccounts(
+  context: UserContext,
+  loans: LoanExportRow[],
+): Promise<LoanExportRow[]> {
+  const accountNumbers = loans.map(({ abaAccountNo }) => abaAccountNo);
+  const hiddenAccounts = await findHiddenAccounts(context, accountNumbers);
+  return loans.map((loan) =>
+    hiddenAccounts.has(loan.abaAccountNo)
+      ? { ...loan, abaAccountNo: maskAccountNo(loan.abaAccountNo) }
+      : loan,
+  );
+}
+
+function createExportStream(context: UserContext, name: ExportName, range: TimeRange): Readable {
+  const store = context.stores.books;
   switch (name) {
     case 'loans':
       return createCsvStream(
         LOAN_COLUMNS,
-        readBatches(getLoanId, (batch) => store.listLoanExportRows(range, batch)),
+        readBatches(getLoanId, async (batch) =>
+          hideAccounts(context, await store.listLoanExportRows(range, batch)),
+        ),
       );
     case 'payments':
       return createCsvStream(
@@ -41,7 +58,7 @@ function createExportStream(store: BookStore, name: ExportName, range: TimeRange
  * connection. The rows of a long export are therefore not from one snapshot.
  */
 export async function downloadExport(
-  context: Context,
+  context: UserContext,
   { params: { name }, query }: RouteInput<'downloadExport'>,
   { reply }: { reply: FastifyReply },
 ): Promise<Readable> {
@@ -51,5 +68,5 @@ export async function downloadExport(
     recordAudit(transaction, { action: 'export_downloaded', details: { fileName } }),
   );
   reply.header('content-disposition', `attachment; filename="${fileName}"`);
-  return createExportStream(context.stores.books, name, getTimeRange(query));
+  return createExportStream(context, name, getTimeRange(query));
 }
