@@ -133,6 +133,17 @@ describe('POST /payments', () => {
 });
 
 describe('Idempotency-Key', () => {
+  test('is not used up by a preview', async ({ server, officer, loan }) => {
+    const { payment } = await server.recordPayment(loan, '10.00');
+    const request = { params: { id: payment.id }, body: { reason: 'Wrong loan' } };
+    const options = buildKeyOptions('key-1');
+    await officer.callRoute('reversePayment', { ...request, query: { preview: 'true' } }, options);
+
+    const reply = await officer.callRoute('reversePayment', request, options);
+
+    expect(reply.loan.paidTotal).toBe('0.00');
+  });
+
   test('a repeat gets the first reply, even after a reversal freed the bank ID', async ({
     officer,
     loan,

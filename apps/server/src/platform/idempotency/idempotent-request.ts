@@ -8,13 +8,14 @@ const KEY_PATTERN = /^[\x20-\x7e]{1,255}$/;
 
 export type IdempotentRequest = Pick<IdempotencyRecord, 'userId' | 'key' | 'requestHash'>;
 
-/** Null unless this is a signed-in POST that carries an Idempotency-Key. */
+/** Null unless this is a signed-in POST that carries an Idempotency-Key. A preview stores no key. */
 export function readIdempotentRequest(
   { actor }: Context,
   request: FastifyRequest,
 ): IdempotentRequest | null {
   const key = request.headers['idempotency-key'];
-  if (key === undefined || !actor || request.method !== 'POST') return null;
+  const { preview } = request.query as { preview?: unknown };
+  if (key === undefined || !actor || request.method !== 'POST' || preview === true) return null;
   if (typeof key !== 'string' || !KEY_PATTERN.test(key))
     throw new Refusal('malformed_request', { field: 'Idempotency-Key' });
   // The body has been parsed by its schema, so key order and spelling do not affect the hash.
