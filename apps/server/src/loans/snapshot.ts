@@ -38,16 +38,25 @@ export function createSnapshot(
   return { loan, entries, state: replayRecords(loan, entries, asOf) };
 }
 
+export function groupByLoanId<Row extends { loanId: string }>(
+  rows: readonly Row[],
+): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.loanId);
+    if (group) group.push(row);
+    else groups.set(row.loanId, [row]);
+  }
+  return groups;
+}
+
 /** Loads the entries of `loans` in one query, and replays each loan to today. Keeps their order. */
 export async function loadSnapshots(
   { stores, today }: Context,
   loans: readonly LoanRecord[],
 ): Promise<LoanSnapshot[]> {
   if (loans.length === 0) return [];
-  const entriesByLoanId = new Map<string, EntryRecord[]>(loans.map((loan) => [loan.id, []]));
-  for (const entry of await stores.loans.findEntries([...entriesByLoanId.keys()])) {
-    entriesByLoanId.get(entry.loanId)?.push(entry);
-  }
+  const entriesByLoanId = groupByLoanId(await stores.loans.findEntries(loans.map(({ id }) => id)));
   return loans.map((loan) => createSnapshot(loan, entriesByLoanId.get(loan.id) ?? [], today));
 }
 

@@ -1,16 +1,10 @@
-import { createSnapshot, type LoanSnapshot } from '../../loans/snapshot';
+import { createSnapshot, groupByLoanId, type LoanSnapshot } from '../../loans/snapshot';
 import type { EntryRecord, InstallmentRecord, LoanRecord } from '../../loans/tables';
 import type { Stores } from '../../stores';
 
 /** A loan's stored rows, with the replay that they must equal. */
 export interface StoredLoan extends LoanSnapshot {
   installments: readonly InstallmentRecord[];
-}
-
-function groupByLoanId<Row extends { loanId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) groups.set(row.loanId, [...(groups.get(row.loanId) ?? []), row]);
-  return groups;
 }
 
 /**
