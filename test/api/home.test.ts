@@ -77,6 +77,7 @@ describe('GET /loans/current', () => {
   test('refuses only the signed-out one of two simultaneous borrowers', async ({ server }) => {
     const [signedOut, signedIn] = [await server.createBorrower(), await server.createBorrower()];
     await signedOut.callRoute('signOut', {});
+    signedOut.renewsTokens = false;
     const responses = await Promise.all(
       [signedOut, signedIn].map((borrower) => borrower.sendRequest('getHome', {})),
     );
