@@ -3,6 +3,7 @@ import { KantumruyPro_600SemiBold } from '@expo-google-fonts/kantumruy-pro/600Se
 import { StyleSheet, type TextStyle } from 'react-native';
 import Inter_400Regular from '@/assets/fonts/Inter_400Regular.ttf';
 import Inter_600SemiBold from '@/assets/fonts/Inter_600SemiBold.ttf';
+import MaterialIcons_400Regular from '@/assets/fonts/MaterialIcons_400Regular.ttf';
 import Poppins_600SemiBold from '@/assets/fonts/Poppins_600SemiBold.ttf';
 
 export const fontAssets = {
@@ -10,6 +11,7 @@ export const fontAssets = {
   Inter_600SemiBold,
   KantumruyPro_400Regular,
   KantumruyPro_600SemiBold,
+  MaterialIcons_400Regular,
   Poppins_600SemiBold,
 };
 

@@ -1,12 +1,17 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactNode } from 'react';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ICON_CODE_POINTS } from '@/constants/icons';
 import { colors, radii, tones, type Tone } from '@/constants/theme';
+import { fontAssets } from '@/constants/typography';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof ICON_CODE_POINTS;
+
+const FONT_FAMILY = 'MaterialIcons_400Regular';
+const MaterialIcons = createIconSet(ICON_CODE_POINTS, FONT_FAMILY, fontAssets[FONT_FAMILY]);
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   color = colors.navy,
@@ -16,7 +21,7 @@ export function Icon({
   color?: string;
 }): ReactNode {
   return <MaterialIcons name={name} size={size} color={color} aria-hidden />;
-}
+});
 
 export function IconBadge({ name, tone = 'info' }: { name: IconName; tone?: Tone }): ReactNode {
   return (
