@@ -8,6 +8,10 @@ module.exports = {
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    // jest-expo's packages, and FlashList, which is also published as ES modules.
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?(expo|react-native|react-navigation)|@shopify/flash-list)',
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   })),
 };

@@ -14,6 +14,10 @@ import { ReviewDetail } from './review-detail';
 /** The narrowest window that fits the sidebar, the list and a readable detail. */
 const SPLIT_VIEW_WIDTH = 1100;
 
+function getApplicationId({ id }: StaffApplication): string {
+  return id;
+}
+
 export function QueueScreen(): ReactNode {
   const { t } = useTranslation();
   const isSplit = useWindowDimensions().width >= SPLIT_VIEW_WIDTH;
@@ -58,8 +62,9 @@ export function QueueScreen(): ReactNode {
         <ListScreen
           header={{ title: t('review.queueTitle'), subtitle: t('review.queueSubtitle'), figures }}
           query={queue}
-          getKey={({ id }) => id}
+          getKey={getApplicationId}
           renderItem={renderRow}
+          recyclesRows
           empty={{
             icon: 'task-alt',
             title: t('review.emptyTitle'),

@@ -1,6 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/use-paged-query';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -9,6 +9,7 @@ import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Header, type HeaderProps } from './header';
 import { PageColumn } from './page-column';
 import { QueryFallback, StaleNotice } from './query-view';
+import { RecyclingList } from './recycling-list';
 import { ScreenFrame } from './screen-frame';
 
 export interface PagedListProps<Item> {
@@ -21,6 +22,11 @@ export interface PagedListProps<Item> {
   /** Shown between the header and the rows. */
   children?: ReactNode;
   isFullWidth?: boolean;
+  /**
+   * Scrolls faster by reusing a row's components for other items, so a row must hold no state of
+   * its item. `renderItem` and `getKey` must keep their identity.
+   */
+  recyclesRows?: boolean;
 }
 
 type ListRowProps<Item> = Pick<PagedListProps<Item>, 'renderItem' | 'isFullWidth'> & { item: Item };
@@ -36,6 +42,10 @@ function ListRow<Item>({ item, renderItem, isFullWidth }: ListRowProps<Item>): R
 // The cast restores the type parameter, which memo drops.
 const MemoizedListRow = memo(ListRow) as typeof ListRow;
 
+function WindowedList<Item>(props: FlatListProps<Item>): ReactNode {
+  return <FlatList {...props} maxToRenderPerBatch={4} windowSize={7} />;
+}
+
 /** A virtualized list with its loading, empty, error and offline states. It pages as it scrolls. */
 export function PagedList<Item>({
   query,
@@ -45,24 +55,28 @@ export function PagedList<Item>({
   header,
   children,
   isFullWidth,
+  recyclesRows,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => (
+      <MemoizedListRow item={item} renderItem={renderItem} isFullWidth={isFullWidth} />
+    ),
+    [isFullWidth, renderItem],
+  );
+  const List = recyclesRows ? RecyclingList<Item> : WindowedList<Item>;
   return (
-    <FlatList
+    <List
       {...refreshProps}
       tabIndex={0}
       data={query.data}
       keyExtractor={getKey}
-      renderItem={({ item }) => (
-        <MemoizedListRow item={item} renderItem={renderItem} isFullWidth={isFullWidth} />
-      )}
+      renderItem={renderRow}
       onEndReached={loadNextPage}
-      maxToRenderPerBatch={4}
-      windowSize={7}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
