@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -7,6 +7,7 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, sizes } from '@/constants/theme';
@@ -25,8 +26,15 @@ interface SliderTrackProps {
   onStepChange: (stepIndex: number) => void;
 }
 
-/** The thumb follows the finger on the UI thread. React renders only when the step changes. */
-export function SliderTrack({ stepIndex, stepCount, onStepChange }: SliderTrackProps): ReactNode {
+interface AnimatedTrackProps extends Omit<SliderTrackProps, 'stepIndex'> {
+  stepIndex: SharedValue<number>;
+}
+
+const AnimatedTrack = memo(function AnimatedTrack({
+  stepIndex,
+  stepCount,
+  onStepChange,
+}: AnimatedTrackProps): ReactNode {
   const [travelWidth, setTravelWidth] = useState(0);
   const dragOffset = useSharedValue<number | null>(null);
 
@@ -59,10 +67,10 @@ export function SliderTrack({ stepIndex, stepCount, onStepChange }: SliderTrackP
     return Gesture.Race(pan, tap);
   }, [dragOffset, onStepChange, stepCount, travelWidth]);
 
-  const stepOffset = (stepIndex / stepCount) * travelWidth;
-  const thumbOffset = useDerivedValue(
-    () => dragOffset.get() ?? withTiming(stepOffset, { duration: SNAP_DURATION_MS }),
-  );
+  const thumbOffset = useDerivedValue(() => {
+    const stepOffset = (stepIndex.get() / stepCount) * travelWidth;
+    return dragOffset.get() ?? withTiming(stepOffset, { duration: SNAP_DURATION_MS });
+  });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
 
   return (
@@ -82,6 +90,13 @@ export function SliderTrack({ stepIndex, stepCount, onStepChange }: SliderTrackP
       </View>
     </GestureDetector>
   );
+});
+
+/** The thumb moves on the UI thread. The step is a shared value, so a new one renders no view. */
+export function SliderTrack({ stepIndex, ...props }: SliderTrackProps): ReactNode {
+  const sharedStepIndex = useSharedValue(stepIndex);
+  useEffect(() => sharedStepIndex.set(stepIndex), [sharedStepIndex, stepIndex]);
+  return <AnimatedTrack {...props} stepIndex={sharedStepIndex} />;
 }
 
 const styles = StyleSheet.create({

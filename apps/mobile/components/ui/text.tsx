@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors, tones } from '@/constants/theme';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof alignStyles;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'default',
   align = 'left',
@@ -34,7 +34,7 @@ export function Text({
       {children}
     </NativeText>
   );
-}
+});
 
 const colorStyles = StyleSheet.create({
   default: { color: colors.text },
