@@ -1,7 +1,6 @@
-import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { clearDataOnSessionChange } from '@/lib/personal-data';
 import { loadFonts } from '@/lib/platform/fonts';
 import { subscribeToDeviceState } from '@/lib/query/query-client';
@@ -37,12 +36,19 @@ export function createApp(services: Services): ComponentType {
     const [isReady, setIsReady] = useState(false);
     useEffect(() => void startup.then(() => setIsReady(true)), []);
     if (!isReady) return null;
+    // A browser requests fonts only when the entry script ends, so this runs during their download.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const { ExpoRoot }: typeof import('expo-router') = require('expo-router');
     return (
-      <GestureHandlerRootView onLayout={SplashScreen.hide}>
+      <View style={styles.root} onLayout={SplashScreen.hide}>
         <ServicesContext value={services}>
           <ExpoRoot context={require.context('../app')} />
         </ServicesContext>
-      </GestureHandlerRootView>
+      </View>
     );
   };
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

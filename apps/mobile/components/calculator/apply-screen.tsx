@@ -2,6 +2,7 @@ import { MIN_AGE_YEARS } from '@ponleu/rules';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -61,21 +62,23 @@ export function ApplyScreen(): ReactNode {
 
   const { creditLimitUsd } = home.data;
   return (
-    <Screen
-      {...header}
-      subtitle={t('calculator.applySubtitle', { limit: formatDollars(creditLimitUsd) })}
-      footer={
-        <Button
-          label={t('calculator.submit')}
-          onPress={() => setIsConfirming(true)}
-          disabled={block !== null}
-          needsConnection
-        />
-      }
-    >
-      {block && <BlockNotice block={block} />}
-      <DraftCalculator creditLimitUsd={creditLimitUsd} />
-      {isConfirming && <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={closeSubmitSheet} />}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen
+        {...header}
+        subtitle={t('calculator.applySubtitle', { limit: formatDollars(creditLimitUsd) })}
+        footer={
+          <Button
+            label={t('calculator.submit')}
+            onPress={() => setIsConfirming(true)}
+            disabled={block !== null}
+            needsConnection
+          />
+        }
+      >
+        {block && <BlockNotice block={block} />}
+        <DraftCalculator creditLimitUsd={creditLimitUsd} />
+        {isConfirming && <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={closeSubmitSheet} />}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

@@ -29,6 +29,7 @@ const CostCard = memo(function CostCard({ amountUsd, termMonths }: LoanChoice): 
   );
 });
 
+/** Its screen needs a GestureHandlerRootView. One at the app's root would load Reanimated at start. */
 export function Calculator({ choice, maxUsd, onChange }: CalculatorProps): ReactNode {
   const { t } = useTranslation();
   const changeAmount = useCallback((amountUsd: number) => onChange({ amountUsd }), [onChange]);

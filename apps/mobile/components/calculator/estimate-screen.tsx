@@ -2,6 +2,7 @@ import { FIRST_LIMIT_USD, LIMIT_STEP_USD, MAX_LOAN_USD } from '@ponleu/rules';
 import { router } from 'expo-router';
 import { useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -23,20 +24,24 @@ function EstimateCalculator(): ReactNode {
 export function EstimateScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen
-      title={t('calculator.estimateTitle')}
-      subtitle={t('calculator.firstLimit', { firstLimit: formatDollars(FIRST_LIMIT_USD) })}
-      onBack={goBack}
-      footer={<Button label={t('calculator.signIn')} onPress={() => router.navigate('/sign-in')} />}
-    >
-      <EstimateCalculator />
-      <Banner
-        message={t('calculator.limitGrowth', {
-          firstLimit: formatDollars(FIRST_LIMIT_USD),
-          step: formatDollars(LIMIT_STEP_USD),
-          max: formatDollars(MAX_LOAN_USD),
-        })}
-      />
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen
+        title={t('calculator.estimateTitle')}
+        subtitle={t('calculator.firstLimit', { firstLimit: formatDollars(FIRST_LIMIT_USD) })}
+        onBack={goBack}
+        footer={
+          <Button label={t('calculator.signIn')} onPress={() => router.navigate('/sign-in')} />
+        }
+      >
+        <EstimateCalculator />
+        <Banner
+          message={t('calculator.limitGrowth', {
+            firstLimit: formatDollars(FIRST_LIMIT_USD),
+            step: formatDollars(LIMIT_STEP_USD),
+            max: formatDollars(MAX_LOAN_USD),
+          })}
+        />
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
