@@ -74,7 +74,7 @@ export function Viewfinder({
     <Screen
       {...header}
       footer={
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {!isSelfie && (
             <IconButton
               icon={isTorchOn ? 'flashlight-off' : 'flashlight-on'}

@@ -90,8 +90,8 @@ export function ReviewEvidence({ review }: { review: Review }): ReactNode {
 
 const styles = StyleSheet.create({
   // In proportion to their aspect ratios, so that both are equally high.
-  selfie: { flex: 1 },
-  idCard: { flex: 2 },
+  selfie: { flexGrow: 1, flexBasis: '30%' },
+  idCard: { flexGrow: 2, flexBasis: '60%' },
   details: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
   sidePhoto: { flexGrow: 1, flexBasis: 160 },
   statement: { flexGrow: 1, flexBasis: '30%', minWidth: 116 },

@@ -27,7 +27,7 @@ export interface ButtonProps {
   isPending?: boolean;
   /** Offline, the button is disabled and says that it needs a connection. */
   needsConnection?: boolean;
-  /** Shares the width of a Row with its siblings. */
+  /** Shares the width of a wrapping Row with its siblings. */
   fill?: boolean;
   accessibilityLabel?: string;
 }
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: on a phone, a row's only child that both grows and shrinks never wraps.
+  fill: { flexGrow: 1 },
   labels: { flexShrink: 1 },
 });
