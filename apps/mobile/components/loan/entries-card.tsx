@@ -71,7 +71,8 @@ interface EntriesCardProps {
 /** A receipt for each payment, waiver and refund, newest first. */
 export function EntriesCard({ loan, renderAction }: EntriesCardProps): ReactNode {
   const { t } = useTranslation();
-  const entries = [...loan.payments, ...loan.adjustments].sort(compareNewestFirst);
+  // Reversed first, because the payments of one statement have the same recordedAt.
+  const entries = [...loan.payments, ...loan.adjustments].reverse().sort(compareNewestFirst);
   if (loan.disbursedAt === null && entries.length === 0) return null;
   return (
     <Card title={t('loan.payments')}>
