@@ -8,6 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors } from '@/constants/theme';
 import { scheduleSiblingSort } from '@/lib/platform/reading-order';
 
 /** FlashList's default on a phone. In a browser it would be twice as far. */
@@ -34,7 +35,7 @@ function Cell({ index, ref, ...props }: CellProps): ReactNode {
 
 /**
  * FlashList refills a screenful of cells in one task. Deferred, they render in interruptible slices,
- * and a cell is hidden while it still holds its previous item.
+ * and a cell that still holds its previous item is covered, so that it is not read or pressed.
  */
 function DeferredRow<Item>({
   item,
@@ -43,13 +44,20 @@ function DeferredRow<Item>({
 }: RowProps<Item> & { item: Item }): ReactNode {
   const renderedItem = useDeferredValue(item);
   const isStale = keyExtractor(renderedItem) !== keyExtractor(item);
-  return <View style={isStale && styles.stale}>{renderItem({ item: renderedItem })}</View>;
+  return (
+    <>
+      {renderItem({ item: renderedItem })}
+      {isStale && <View style={styles.cover} />}
+    </>
+  );
 }
 
 /** Reuses a row's components for other items. Both callbacks must keep their identity. */
 export function RecyclingList<Item>({
   renderItem,
   keyExtractor,
+  ListHeaderComponent,
+  ListFooterComponent,
   ...props
 }: RowProps<Item> & Omit<FlashListProps<Item>, keyof RowProps<Item>>): ReactNode {
   const renderDeferredRow = useCallback(
@@ -58,9 +66,14 @@ export function RecyclingList<Item>({
     ),
     [keyExtractor, renderItem],
   );
+  // A page arrives during a scroll, when these are out of sight.
+  const header = useDeferredValue(ListHeaderComponent);
+  const footer = useDeferredValue(ListFooterComponent);
   return (
     <FlashList
       {...props}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       renderItem={renderDeferredRow}
       keyExtractor={keyExtractor}
       CellRendererComponent={Cell}
@@ -72,5 +85,5 @@ export function RecyclingList<Item>({
 }
 
 const styles = StyleSheet.create({
-  stale: { opacity: 0, pointerEvents: 'none' },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
 });

@@ -1,25 +1,35 @@
 import { Platform, type View } from 'react-native';
 
-/** Longer than a row stays on screen during a fling, which therefore moves no element. */
-const SORT_DELAY_MS = 250;
+/** A moved element is laid out again, so each move gets a frame of its own. */
+const MOVE_INTERVAL_MS = 80;
 
-function sortSiblings(element: HTMLElement): void {
+let moveTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Returns false if the siblings of `element` are in order already. */
+function moveOneSibling(element: HTMLElement): boolean {
   const siblings = Array.from(element.parentElement?.children ?? []) as HTMLElement[];
-  const sorted = [...siblings].sort((left, right) => left.offsetTop - right.offsetTop);
-  if (sorted.every((sibling, index) => sibling === siblings[index])) return;
-  // A moved element loses focus, so the others move around the focused one.
-  const anchor = sorted.find((sibling) => sibling.contains(document.activeElement)) ?? element;
-  const anchorIndex = sorted.indexOf(anchor);
-  anchor.before(...sorted.slice(0, anchorIndex));
-  anchor.after(...sorted.slice(anchorIndex + 1));
+  const sorted = siblings.sort((left, right) => left.offsetTop - right.offsetTop);
+  // A moved element would lose focus, so the others are arranged outwards from the focused one.
+  const focusedIndex = sorted.findIndex((sibling) => sibling.contains(document.activeElement));
+  const gaps = sorted.flatMap((upper, index) => {
+    const lower = sorted[index + 1];
+    return lower && upper.nextElementSibling !== lower ? [{ upper, lower, index }] : [];
+  });
+  const gapBelow = gaps.find(({ index }) => index >= focusedIndex);
+  const lastGap = gaps.at(-1);
+  if (gapBelow) gapBelow.upper.after(gapBelow.lower);
+  else lastGap?.lower.before(lastGap.upper);
+  return gaps.length > 0;
 }
 
 /**
  * Sorts `view` and its siblings from top to bottom in the document, whose order a browser's Tab key
- * and screen reader follow. A phone follows their positions. Returns the cancel function.
+ * and screen reader follow. A phone follows their positions.
  */
-export function scheduleSiblingSort(view: View | null): (() => void) | undefined {
-  if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return undefined;
-  const timer = setTimeout(() => sortSiblings(view), SORT_DELAY_MS);
-  return () => clearTimeout(timer);
+export function scheduleSiblingSort(view: View | null): void {
+  if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return;
+  clearTimeout(moveTimer);
+  moveTimer = setTimeout(() => {
+    if (moveOneSibling(view)) scheduleSiblingSort(view);
+  }, MOVE_INTERVAL_MS);
 }
