@@ -46,12 +46,6 @@ export function ApplyScreen(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const header = { title: t('calculator.applyTitle'), onBack: goBack };
 
-  function closeSubmitSheet(): void {
-    setIsConfirming(false);
-    // A submission whose reply was lost may have succeeded.
-    void home.refetch({ cancelRefetch: false });
-  }
-
   if (!home.data || isScreenBlocked(block)) {
     return (
       <Screen {...header}>
@@ -77,7 +71,9 @@ export function ApplyScreen(): ReactNode {
       >
         {block && <BlockNotice block={block} />}
         <DraftCalculator creditLimitUsd={creditLimitUsd} />
-        {isConfirming && <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={closeSubmitSheet} />}
+        {isConfirming && (
+          <SubmitSheet creditLimitUsd={creditLimitUsd} onClose={() => setIsConfirming(false)} />
+        )}
       </Screen>
     </GestureHandlerRootView>
   );

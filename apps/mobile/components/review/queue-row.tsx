@@ -1,11 +1,11 @@
 import type { StaffApplication } from '@ponleu/contract';
-import { CENTS_PER_USD, formatUsd } from '@ponleu/rules';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
+import { formatDollars } from '@/lib/application/format-dollars';
 import { useSession } from '@/store/session';
 import { DeadlinePill } from './deadline-pill';
 
@@ -28,7 +28,7 @@ export const QueueRow = memo(function QueueRow({
       <Text variant="strong">{fullName}</Text>
       <Text variant="small" color="muted">
         {t('search.amountAndTerm', {
-          amount: formatUsd(amountUsd * CENTS_PER_USD),
+          amount: formatDollars(amountUsd),
           months: termMonths,
         })}
       </Text>

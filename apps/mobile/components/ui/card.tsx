@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -9,12 +9,11 @@ import { Touchable } from './touchable';
 interface CardProps {
   children: ReactNode;
   title?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, title, style }: CardProps): ReactNode {
+export function Card({ children, title }: CardProps): ReactNode {
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       {title !== undefined && (
         <Text variant="section" role="heading">
           {title}

@@ -1,12 +1,11 @@
 import { memo, useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/use-paged-query';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { Button } from './button';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Header, type HeaderProps } from './header';
+import { LoadMoreButton } from './load-more-button';
 import { PageColumn } from './page-column';
 import { QueryFallback, StaleNotice } from './query-view';
 import { RecyclingList } from './recycling-list';
@@ -57,7 +56,6 @@ export function PagedList<Item>({
   isFullWidth,
   recyclesRows,
 }: PagedListProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -93,15 +91,7 @@ export function PagedList<Item>({
       ListEmptyComponent={query.data ? <EmptyState {...empty} /> : <QueryFallback query={query} />}
       ListFooterComponent={
         <PageColumn style={styles.bottom}>
-          {query.hasNextPage && (
-            <Button
-              variant="text"
-              label={t('common.loadMore')}
-              onPress={loadNextPage}
-              isPending={query.isFetchingNextPage}
-              needsConnection
-            />
-          )}
+          <LoadMoreButton query={query} />
         </PageColumn>
       }
     />
