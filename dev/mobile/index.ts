@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import '@/lib/platform/preload-fonts';
 import { createHttpApi } from '@/lib/api/http-api';
 import { createApp } from '@/lib/create-app';
 import { settingsSchema } from '@/lib/settings';

@@ -1,3 +1,4 @@
+import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,9 +37,6 @@ export function createApp(services: Services): ComponentType {
     const [isReady, setIsReady] = useState(false);
     useEffect(() => void startup.then(() => setIsReady(true)), []);
     if (!isReady) return null;
-    // A browser requests fonts only when the entry script ends, so this runs during their download.
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    const { ExpoRoot }: typeof import('expo-router') = require('expo-router');
     return (
       <View style={styles.root} onLayout={SplashScreen.hide}>
         <ServicesContext value={services}>
